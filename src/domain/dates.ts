@@ -21,7 +21,7 @@ export const MIN_DATE: IsoDate = '1970-01-01';
 const MS_PER_DAY = 86_400_000;
 
 // Per-day arithmetic uses integer epoch days, because a Luxon call costs about 0.2 ms on Hermes.
-function toEpochDay(date: IsoDate): number {
+export function toEpochDay(date: IsoDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 

@@ -1,0 +1,155 @@
+import { findCycleIndex, getCycleDay } from './cycles';
+import { countDaysBetween, type IsoDate } from './dates';
+import type { Cycle, CycleHistory } from './models';
+
+/** Two starts at most this many days apart are the same period. */
+export const SAME_PERIOD_DAYS = 4;
+/** The last cycle day on which a period end can be logged. */
+export const MAX_PERIOD_END_DAY = 15;
+
+export type ImportedPeriod = Pick<Cycle, 'startDate' | 'periodEndDate' | 'isExcluded'>;
+
+export function createCycle(startDate: IsoDate): Cycle {
+  return {
+    id: startDate,
+    startDate,
+    periodEndDate: null,
+    isExcluded: false,
+    isLengthConfirmed: false,
+    origin: 'logged',
+  };
+}
+
+export function isSamePeriod(firstStart: IsoDate, secondStart: IsoDate): boolean {
+  return Math.abs(countDaysBetween(firstStart, secondStart)) <= SAME_PERIOD_DAYS;
+}
+
+export function canEndPeriod(startDate: IsoDate, date: IsoDate): boolean {
+  return date >= startDate && getCycleDay(startDate, date) <= MAX_PERIOD_END_DAY;
+}
+
+function compareStartDates(first: ImportedPeriod, second: ImportedPeriod): number {
+  return first.startDate < second.startDate ? -1 : 1;
+}
+
+/** Sorts `cycles`, and drops a period end or an expected start that they make impossible. */
+function replaceCycles(history: CycleHistory, cycles: Cycle[]): CycleHistory {
+  const sorted = [...cycles].sort(compareStartDates);
+  const latestStart = sorted.at(-1)?.startDate ?? '';
+  const { expectedStartDate } = history;
+  return {
+    ...history,
+    expectedStartDate:
+      expectedStartDate !== null && expectedStartDate > latestStart ? expectedStartDate : null,
+    cycles: sorted.map((cycle, index) => {
+      const { startDate, periodEndDate } = cycle;
+      const nextStart = sorted[index + 1]?.startDate;
+      const isEndValid =
+        periodEndDate === null ||
+        (canEndPeriod(startDate, periodEndDate) && (!nextStart || periodEndDate < nextStart));
+      return isEndValid ? cycle : { ...cycle, periodEndDate: null };
+    }),
+  };
+}
+
+/** The cycles whose start would move if a period start were logged on `date`. */
+export function findMovedCycles(history: CycleHistory, date: IsoDate): Cycle[] {
+  return history.cycles.filter((cycle) => isSamePeriod(cycle.startDate, date));
+}
+
+export function addPeriodStart(
+  history: CycleHistory,
+  date: IsoDate,
+  currentDate: IsoDate,
+): CycleHistory {
+  if (date > currentDate) return { ...history, expectedStartDate: date };
+
+  const movedCycles = findMovedCycles(history, date);
+  const otherCycles = history.cycles.filter((cycle) => !movedCycles.includes(cycle));
+  const cycle: Cycle = {
+    ...(movedCycles[0] ?? createCycle(date)),
+    id: date,
+    startDate: date,
+    origin: 'logged',
+  };
+  const updated = replaceCycles(history, [...otherCycles, cycle]);
+
+  const isNewLatestStart = movedCycles.length === 0 && updated.cycles.at(-1)?.startDate === date;
+  if (!isNewLatestStart) return updated;
+  const hasEarlierPause = updated.pauseIntervals.some(
+    (pause) => pause.endDate === null && pause.startDate <= date,
+  );
+  return { ...(hasEarlierPause ? endPause(updated, date) : updated), expectedStartDate: null };
+}
+
+/** Removing a start merges its cycle into the previous one. */
+export function removePeriodStart(history: CycleHistory, date: IsoDate): CycleHistory {
+  return {
+    ...history,
+    cycles: history.cycles.filter((cycle) => cycle.startDate !== date),
+    expectedStartDate: history.expectedStartDate === date ? null : history.expectedStartDate,
+  };
+}
+
+export function updateCycle(
+  history: CycleHistory,
+  startDate: IsoDate,
+  changes: Partial<Pick<Cycle, 'periodEndDate' | 'isExcluded' | 'isLengthConfirmed'>>,
+): CycleHistory {
+  const cycles = history.cycles.map((cycle) =>
+    cycle.startDate === startDate ? { ...cycle, ...changes } : cycle,
+  );
+  return { ...history, cycles };
+}
+
+export function addPeriodEnd(history: CycleHistory, date: IsoDate): CycleHistory {
+  const cycle = history.cycles[findCycleIndex(history, date)];
+  if (!cycle || !canEndPeriod(cycle.startDate, date)) return history;
+  return updateCycle(history, cycle.startDate, { periodEndDate: date });
+}
+
+export function removePeriodEnd(history: CycleHistory, date: IsoDate): CycleHistory {
+  const cycle = history.cycles[findCycleIndex(history, date)];
+  if (cycle?.periodEndDate !== date) return history;
+  return updateCycle(history, cycle.startDate, { periodEndDate: null });
+}
+
+export function startPause(history: CycleHistory, date: IsoDate): CycleHistory {
+  if (history.pauseIntervals.some((pause) => pause.endDate === null)) return history;
+  return {
+    ...history,
+    expectedStartDate: null,
+    pauseIntervals: [...history.pauseIntervals, { startDate: date, endDate: null }],
+  };
+}
+
+/** A pause that ends on its first day is removed, so it excludes no cycle. */
+export function endPause(history: CycleHistory, date: IsoDate): CycleHistory {
+  const pauseIntervals = history.pauseIntervals
+    .filter((pause) => pause.endDate !== null || pause.startDate < date)
+    .map((pause) => ({ ...pause, endDate: pause.endDate ?? date }));
+  return { ...history, pauseIntervals };
+}
+
+/** Adds each period that `history` lacks. Existing cycles and their logged ends stay unchanged. */
+export function importPeriods(
+  history: CycleHistory,
+  periods: readonly ImportedPeriod[],
+): CycleHistory {
+  const existing = history.cycles;
+  const added: Cycle[] = [];
+  let nextIndex = 0;
+
+  for (const { startDate, periodEndDate, isExcluded } of [...periods].sort(compareStartDates)) {
+    while ((existing[nextIndex]?.startDate ?? startDate) < startDate) nextIndex += 1;
+    const previous = existing[nextIndex - 1];
+    const isDuplicate = [previous, existing[nextIndex], added.at(-1)].some(
+      (cycle) => cycle && isSamePeriod(cycle.startDate, startDate),
+    );
+    const isInsideLoggedPeriod = startDate <= (previous?.periodEndDate ?? '');
+    if (!isDuplicate && !isInsideLoggedPeriod) {
+      added.push({ ...createCycle(startDate), periodEndDate, isExcluded, origin: 'imported' });
+    }
+  }
+  return added.length > 0 ? replaceCycles(history, [...existing, ...added]) : history;
+}
