@@ -32,15 +32,24 @@ function compareStartDates(first: ImportedPeriod, second: ImportedPeriod): numbe
   return first.startDate < second.startDate ? -1 : 1;
 }
 
-/** Sorts `cycles`, and drops a period end or an expected start that they make impossible. */
+/** `expectedStartDate`, or null when the latest start in `sortedCycles` supersedes it. */
+function getRemainingExpectedStart(history: CycleHistory, sortedCycles: Cycle[]): IsoDate | null {
+  const { expectedStartDate } = history;
+  const latestStart = sortedCycles.at(-1)?.startDate;
+  const previousStart = history.cycles.at(-1)?.startDate;
+  if (!expectedStartDate || !latestStart || latestStart === previousStart) return expectedStartDate;
+
+  const isMovedStart = previousStart !== undefined && isSamePeriod(previousStart, latestStart);
+  const isLaterPeriod = countDaysBetween(latestStart, expectedStartDate) > SAME_PERIOD_DAYS;
+  return isMovedStart && isLaterPeriod ? expectedStartDate : null;
+}
+
+/** Sorts `cycles`, and drops a period end or an expected start that they invalidate. */
 function replaceCycles(history: CycleHistory, cycles: Cycle[]): CycleHistory {
   const sorted = [...cycles].sort(compareStartDates);
-  const latestStart = sorted.at(-1)?.startDate ?? '';
-  const { expectedStartDate } = history;
   return {
     ...history,
-    expectedStartDate:
-      expectedStartDate !== null && expectedStartDate > latestStart ? expectedStartDate : null,
+    expectedStartDate: getRemainingExpectedStart(history, sorted),
     cycles: sorted.map((cycle, index) => {
       const { startDate, periodEndDate } = cycle;
       const nextStart = sorted[index + 1]?.startDate;
@@ -52,9 +61,17 @@ function replaceCycles(history: CycleHistory, cycles: Cycle[]): CycleHistory {
   };
 }
 
-/** The cycles whose start would move if a period start were logged on `date`. */
+/** The cycles that a period start on `date` replaces. `date` must not be in the future. */
 export function findMovedCycles(history: CycleHistory, date: IsoDate): Cycle[] {
   return history.cycles.filter((cycle) => isSamePeriod(cycle.startDate, date));
+}
+
+/** A pause that a period start ended follows that start, so the cycle does not overlap it. */
+function movePauseEnd(history: CycleHistory, fromDate: IsoDate, toDate: IsoDate): CycleHistory {
+  const pauseIntervals = history.pauseIntervals
+    .map((pause) => (pause.endDate === fromDate ? { ...pause, endDate: toDate } : pause))
+    .filter((pause) => pause.endDate === null || pause.startDate < pause.endDate);
+  return { ...history, pauseIntervals };
 }
 
 export function addPeriodStart(
@@ -66,20 +83,21 @@ export function addPeriodStart(
 
   const movedCycles = findMovedCycles(history, date);
   const otherCycles = history.cycles.filter((cycle) => !movedCycles.includes(cycle));
+  const [movedCycle] = movedCycles;
   const cycle: Cycle = {
-    ...(movedCycles[0] ?? createCycle(date)),
+    ...(movedCycle ?? createCycle(date)),
     id: date,
     startDate: date,
     origin: 'logged',
   };
   const updated = replaceCycles(history, [...otherCycles, cycle]);
+  if (movedCycle) return movePauseEnd(updated, movedCycle.startDate, date);
 
-  const isNewLatestStart = movedCycles.length === 0 && updated.cycles.at(-1)?.startDate === date;
-  if (!isNewLatestStart) return updated;
+  const isLatestStart = updated.cycles.at(-1)?.startDate === date;
   const hasEarlierPause = updated.pauseIntervals.some(
     (pause) => pause.endDate === null && pause.startDate <= date,
   );
-  return { ...(hasEarlierPause ? endPause(updated, date) : updated), expectedStartDate: null };
+  return isLatestStart && hasEarlierPause ? endPause(updated, date) : updated;
 }
 
 /** Removing a start merges its cycle into the previous one. */

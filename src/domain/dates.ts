@@ -19,6 +19,7 @@ export interface DateRange {
 export const MIN_DATE: IsoDate = '1970-01-01';
 
 const MS_PER_DAY = 86_400_000;
+const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 // Per-day arithmetic uses integer epoch days, because a Luxon call costs about 0.2 ms on Hermes.
 export function toEpochDay(date: IsoDate): number {
@@ -34,6 +35,7 @@ function parseDate(date: IsoDate): DateTime {
 }
 
 export function isValidDate(text: string): boolean {
+  if (!ISO_DATE_PATTERN.test(text)) return false;
   const epochDay = toEpochDay(text);
   return Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
 }
@@ -108,7 +110,7 @@ export function toLocalTime(epochMs: number, timeZone: string): TimeOfDay {
   return DateTime.fromMillis(epochMs, { zone: timeZone, locale: 'en' }).toFormat('HH:mm');
 }
 
-/** A `time` that daylight saving skips resolves to the first instant after the gap. */
+/** A `time` that daylight saving skips moves forward by the length of the gap. */
 export function toEpochMs(date: IsoDate, time: TimeOfDay, timeZone: string): number {
   return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis();
 }
@@ -132,7 +134,8 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export function formatDate(date: IsoDate, style: DateStyle, locale: string): string {
-  return parseDate(date).toLocaleString(DATE_STYLES[style], { locale });
+  // Month grids are Gregorian, also in a locale with another default calendar, such as fa-IR.
+  return parseDate(date).toLocaleString({ ...DATE_STYLES[style], calendar: 'gregory' }, { locale });
 }
 
 export function formatTime(time: TimeOfDay, locale: string, uses24HourClock: boolean): string {

@@ -46,7 +46,7 @@ export function getDayEntry(
   };
 }
 
-/** A flag that `flags` omits stays unchanged. */
+/** A flag that `flags` omits stays unchanged. A future `date` accepts only a period start. */
 export function applyPeriodFlags(
   history: CycleHistory,
   date: IsoDate,
@@ -56,7 +56,7 @@ export function applyPeriodFlags(
   let updated = history;
   if (isPeriodStart === true) updated = addPeriodStart(updated, date, currentDate);
   if (isPeriodStart === false) updated = removePeriodStart(updated, date);
-  if (isPeriodEnd === true) updated = addPeriodEnd(updated, date);
+  if (isPeriodEnd === true && date <= currentDate) updated = addPeriodEnd(updated, date);
   if (isPeriodEnd === false) updated = removePeriodEnd(updated, date);
   return updated;
 }
