@@ -8,8 +8,7 @@ import type { TrackerData } from './tracker-data';
 
 export const HRV_BASELINE_DAYS = 28;
 export const MIN_BASELINE_SAMPLES = 7;
-// The SD of identical fractional values can be floating-point noise instead of exactly 0.
-const MIN_NONZERO_SD = 1e-9;
+const PRECISION_FACTOR = 1e9;
 
 export interface DayBiometrics {
   hrvMs: number | null;
@@ -38,6 +37,12 @@ export const NO_BIOMETRICS: DayBiometrics = {
   temperatureDeviationC: null,
 };
 
+/** Rounds to 9 decimals, so that floating-point error cannot move `value` across a threshold. */
+function removeFloatError(value: number): number {
+  // Adding 0 turns -0 into 0.
+  return Math.round(value * PRECISION_FACTOR) / PRECISION_FACTOR + 0;
+}
+
 export function findSample(
   samples: MonthlyRecords<BiometricSample>,
   kind: SampleKind,
@@ -53,7 +58,11 @@ export function computeBaseline(
   windowDays: number,
 ): Baseline {
   const sd = sampleStandardDeviation(values);
-  return { kind, store, mean: mean(values), sd: sd < MIN_NONZERO_SD ? 0 : sd, windowDays };
+  return { kind, store, mean: mean(values), sd: removeFloatError(sd) === 0 ? 0 : sd, windowDays };
+}
+
+function computeZScore(value: number, baseline: Baseline): number {
+  return baseline.sd === 0 ? 0 : removeFloatError((value - baseline.mean) / baseline.sd);
 }
 
 type HrvSummary = Pick<
@@ -76,15 +85,11 @@ function summarizeHrv(
     store && values.length >= MIN_BASELINE_SAMPLES
       ? computeBaseline('hrv', store, values, HRV_BASELINE_DAYS)
       : null;
-  let hrvZScore: number | null = null;
-  if (sample && hrvBaseline) {
-    hrvZScore = hrvBaseline.sd === 0 ? 0 : (sample.value - hrvBaseline.mean) / hrvBaseline.sd;
-  }
   return {
     hrvMs: sample?.value ?? null,
     hrvBaseline,
     hrvBaselineSampleCount: values.length,
-    hrvZScore,
+    hrvZScore: sample && hrvBaseline ? computeZScore(sample.value, hrvBaseline) : null,
   };
 }
 
@@ -122,5 +127,5 @@ export type TemperatureUnit = 'celsius' | 'fahrenheit';
 export function convertDeviation(deviationC: number, unit: TemperatureUnit): number {
   const deviation = unit === 'fahrenheit' ? deviationC * 1.8 : deviationC;
   // Adding 0 turns -0 into 0.
-  return Math.round(deviation * 10) / 10 + 0;
+  return Math.round(removeFloatError(deviation * 10)) / 10 + 0;
 }

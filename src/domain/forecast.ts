@@ -1,8 +1,7 @@
-import { MAX_CYCLE_LENGTH } from './cycles';
 import { addDays, type DateRange, type IsoDate } from './dates';
 import { describeDays, FORECAST_DAYS, type DaySummary } from './day-summary';
 import type { DailyScore } from './scores';
-import type { CyclePosition } from './timeline';
+import { PROJECTION_DAYS, type CyclePosition } from './timeline';
 import type { TrackerData } from './tracker-data';
 
 const MIN_PEAK_DAYS = 2;
@@ -14,6 +13,7 @@ export interface ScoredDay extends DaySummary {
 
 export interface PeakWindow extends DateRange {
   dayCount: number;
+  /** The first day with the highest score that is not in Quiet Mode. */
   strongestDate: IsoDate;
   quietModeDate: IsoDate | null;
 }
@@ -36,9 +36,10 @@ export function isPeakDay(day: DaySummary): day is ScoredDay {
 }
 
 function toPeakWindow(run: ScoredDay[]): PeakWindow {
-  const strongestDay = run.reduce((top, day) =>
-    day.score.overall > top.score.overall ? day : top,
-  );
+  // Only today can be in Quiet Mode, so a run of `MIN_PEAK_DAYS` has at least one other day.
+  const strongestDay = run
+    .filter((day) => !day.isQuietMode)
+    .reduce((top, day) => (day.score.overall > top.score.overall ? day : top));
   return {
     startDate: (run[0] ?? strongestDay).date,
     endDate: (run.at(-1) ?? strongestDay).date,
@@ -59,8 +60,7 @@ function findPeakWindows(days: DaySummary[]): PeakWindow[] {
 
 export function computeForecast(data: TrackerData): Forecast {
   const { currentDate } = data;
-  // No window outlasts the longest cycle, so this range holds the end of each one in the forecast.
-  const endDate = addDays(currentDate, MAX_CYCLE_LENGTH);
+  const endDate = addDays(currentDate, PROJECTION_DAYS);
   const projectedDays = describeDays(data, { startDate: currentDate, endDate });
   if (!projectedDays[0]?.score) return { days: [], peakWindows: [], laterPeakWindow: null };
 
