@@ -4,6 +4,12 @@ import { listRecords, type MonthlyRecords } from './monthly-records';
 
 const ACTIONS_PER_DAY = 3;
 const DISMISSAL_DAYS = 7;
+// A template's index assigns it to one of 8 groups, and each day draws from the next group. So a
+// template recurs after 8 days at the earliest, also when the phase or Quiet Mode changes.
+const GROUP_COUNT = 8;
+// The order in which groups supply replacements, relative to the day's own. Even offsets come
+// first, because the previous and the next day draw from the odd ones.
+const GROUP_OFFSETS = [0, 4, 2, 6, 3, 5, 1, 7];
 
 export type Seed = 'flax' | 'pumpkin' | 'sesame' | 'sunflower';
 
@@ -39,36 +45,47 @@ export function isBreathingAction(template: ActionTemplate): boolean {
   return template.id.startsWith('recovery-breathing-');
 }
 
-/** One pool of candidates per pick. The pools are disjoint, so a dismissal changes one pick. */
-function listCandidatePools(
-  templates: readonly ActionTemplate[],
-  { date, phase, isQuietMode }: ActionContext,
+/** Splits `candidates` into one pool per pick. They are disjoint, so a dismissal changes one pick. */
+function splitIntoPools(
+  candidates: ActionTemplate[],
+  { date, isQuietMode }: ActionContext,
 ): ActionTemplate[][] {
-  const epochDay = toEpochDay(date);
-  // Even and odd days draw from different halves, so no template appears on consecutive days.
-  const candidates = templates.filter(
-    (template, index) => index % 2 === epochDay % 2 && template.phases.includes(phase),
-  );
-
   if (isQuietMode) {
     const recoveryTemplates = candidates.filter((template) => template.category === 'recovery');
     return Array.from({ length: ACTIONS_PER_DAY }, (_, poolIndex) =>
       recoveryTemplates.filter((_template, index) => index % ACTIONS_PER_DAY === poolIndex),
     );
   }
-  // The omitted category moves one step further every 4 days. A fixed 4-day rotation would omit
-  // each category on one parity only, and hide more of that half's templates.
-  const omittedIndex = (epochDay + Math.floor(epochDay / 4)) % ACTION_CATEGORIES.length;
+  // The extra step every 7 days keeps a group from always omitting the same category.
+  const epochDay = toEpochDay(date);
+  const omittedIndex = (epochDay + Math.floor(epochDay / 7)) % ACTION_CATEGORIES.length;
   return ACTION_CATEGORIES.filter((_, index) => index !== omittedIndex).map((category) =>
     candidates.filter((template) => template.category === category && !template.quietOnly),
   );
 }
 
-/** Steps through `pool` by date. The squared term varies the order from one cycle to the next. */
-function rotatePool(pool: ActionTemplate[], date: IsoDate): ActionTemplate[] {
-  const epochDay = toEpochDay(date);
-  const offset = (Math.floor(epochDay / 2) + Math.floor(epochDay / 30) ** 2) % pool.length;
+function rotatePool(pool: ActionTemplate[], stepCount: number): ActionTemplate[] {
+  const offset = stepCount % pool.length;
   return [...pool.slice(offset), ...pool.slice(0, offset)];
+}
+
+/** For each pick, its candidates in order of preference. */
+function rankCandidates(
+  templates: readonly ActionTemplate[],
+  context: ActionContext,
+): ActionTemplate[][] {
+  const epochDay = toEpochDay(context.date);
+  const rotationCount = Math.floor(epochDay / GROUP_COUNT);
+  const poolsByGroup = GROUP_OFFSETS.map((offset) => {
+    const groupIndex = (epochDay + offset) % GROUP_COUNT;
+    const candidates = templates.filter(
+      ({ phases }, index) => index % GROUP_COUNT === groupIndex && phases.includes(context.phase),
+    );
+    return splitIntoPools(candidates, context);
+  });
+  return Array.from({ length: ACTIONS_PER_DAY }, (_, pickIndex) =>
+    poolsByGroup.flatMap((pools) => rotatePool(pools[pickIndex] ?? [], rotationCount)),
+  );
 }
 
 export function pickDailyActions(
@@ -92,8 +109,8 @@ export function pickDailyActions(
     template,
     status: statusesToday.get(template.id) ?? null,
   });
-  const picks = listCandidatePools(templates, context).flatMap(
-    (pool) => rotatePool(pool, date).find((template) => !dismissedIds.has(template.id)) ?? [],
+  const picks = rankCandidates(templates, context).flatMap(
+    (candidates) => candidates.find((template) => !dismissedIds.has(template.id)) ?? [],
   );
   const dismissed = templates.filter((template) => statusesToday.get(template.id) === 'dismissed');
   return { picks: picks.map(toAction), dismissed: dismissed.map(toAction) };
