@@ -82,8 +82,8 @@ export function getPeriodLength({ profile, dayLogs }: TrackerData, cycle: Cycle)
   if (cycle.periodEndDate) return getCycleDay(cycle.startDate, cycle.periodEndDate);
 
   let length = profile.typicalPeriodLen;
-  while (isPeriodFlow(findDayLog(dayLogs, addDays(cycle.startDate, length))?.flow ?? 'none')) {
-    length += 1;
+  for (; length < MAX_CYCLE_LENGTH; length += 1) {
+    if (!isPeriodFlow(findDayLog(dayLogs, addDays(cycle.startDate, length))?.flow ?? 'none')) break;
   }
   return length;
 }

@@ -115,19 +115,16 @@ export function toEpochMs(date: IsoDate, time: TimeOfDay, timeZone: string): num
   return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis();
 }
 
-/** Returns null when `text` does not match `format`, a Luxon token string with English names. */
-export function parseFormattedDate(text: string, format: string): IsoDate | null {
-  return DateTime.fromFormat(text, format, { zone: 'utc', locale: 'en-US' }).toISODate();
-}
-
 const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   weekdayShort: { weekday: 'short' },
   weekday: { weekday: 'long' },
   dayMonth: { day: 'numeric', month: 'short' },
+  dayMonthLong: { day: 'numeric', month: 'long' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthShort: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

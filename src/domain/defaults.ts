@@ -1,4 +1,4 @@
-import type { IsoTimestamp } from './dates';
+import { toTimestamp, type IsoTimestamp } from './dates';
 import type { CycleDefaults, CycleHistory, DeviceSettings, Profile } from './models';
 
 export const CYCLE_DEFAULTS: CycleDefaults = {
@@ -35,3 +35,6 @@ export function createProfile(id: string, disclaimerAcceptedAt: IsoTimestamp): P
     temperatureBaseline: null,
   };
 }
+
+/** Stands in while no stored profile is available. It is never written to storage by itself. */
+export const FALLBACK_PROFILE = createProfile('fallback', toTimestamp(0));

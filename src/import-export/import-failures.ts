@@ -6,13 +6,15 @@ const FAILURE_MESSAGES: Record<ImportFailureCause, string> = {
   archive:
     'This file is a compressed archive. Unzip it in your Files app, then choose the JSON or CSV file inside. If it is a spreadsheet, save it as CSV first.',
   unknown:
-    "We don't recognize this file. Choose a Tidemark backup or CSV, a drip CSV, or an export from Clue or Flo.",
+    "We don't recognise this file. Choose a Tidemark backup or CSV, a drip CSV, or an export from Clue or Flo.",
   empty:
     'This file is empty: it has no periods or logged days. Export your data again, then choose the new file.',
   truncated:
     'This file is incomplete or damaged. Download or export it again, then choose the new copy.',
   encoding:
     "This file is saved in a text encoding that we can't read. Save it again as UTF-8 (in a spreadsheet, CSV UTF-8), then choose the new copy.",
+  'not-text':
+    "We couldn't read this file as text. If it is a compressed archive, unzip it and choose the file inside. If it is a spreadsheet, save it as CSV UTF-8 first.",
   'newer-backup':
     'This backup was made by a newer version of Tidemark. Update the app, then try again.',
   'invalid-backup':

@@ -49,6 +49,7 @@ export type ImportFailureCause =
   | 'empty'
   | 'truncated'
   | 'encoding'
+  | 'not-text'
   | 'newer-backup'
   | 'invalid-backup'
   | 'ambiguous-dates'

@@ -1,0 +1,15 @@
+import { launchApp } from './lifecycle';
+import { runtimeChanged } from './runtime-slice';
+import type { AppThunk } from './types';
+
+export function deleteAllData(): AppThunk {
+  return async (dispatch, _getState, { repository }) => {
+    try {
+      await repository.deleteAll();
+    } finally {
+      dispatch(runtimeChanged({ healthAccess: null, syncResult: null, offeredPeriodStarts: [] }));
+      // A launch without a profile also removes the reminder, exported files and the watch's data.
+      await dispatch(launchApp());
+    }
+  };
+}
