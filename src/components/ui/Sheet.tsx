@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useEntrance } from '@/hooks/use-entrance';
+import { colors, durations, maxTextScales, sizes, space } from '@/theme';
+
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+const SLIDE_DISTANCE = 160;
+const CORNER_RADIUS = 24;
+
+interface SheetProps {
+  title: string;
+  /** Omit it while the sheet must stay open. */
+  onClose?: () => void;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A slide-up sheet, open while it is mounted. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const entrance = useEntrance(2 * durations.quick);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - entrance.get()) * SLIDE_DISTANCE }],
+  }));
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + space.gutter }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Animated.View
+          style={[styles.sheet, { paddingBottom: insets.bottom + space.gutter }, slideStyle]}
+        >
+          <View style={styles.heading}>
+            <AppText
+              variant="metric"
+              role="heading"
+              maxFontSizeMultiplier={maxTextScales.heading}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {onClose && <RoundButton label="Close" icon="close" onPress={onClose} />}
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxPageWidth,
+    alignSelf: 'center',
+    gap: space.gap,
+    paddingTop: space.gutter,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+    backgroundColor: colors.card,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.gutter,
+  },
+  title: { flex: 1 },
+  content: { gap: space.gap, paddingHorizontal: space.gutter },
+  footer: { gap: space.inline, paddingTop: space.tight, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,39 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import {
+  formatDate,
+  formatTime,
+  type DateRange,
+  type DateStyle,
+  type IsoDate,
+  type TimeOfDay,
+} from '@/domain/dates';
+import type { RegionSettings } from '@/services/region';
+import { selectRegion } from '@/store/selectors';
+
+import { useAppSelector } from './use-store';
+
+export interface DateFormatter {
+  formatDate: (date: IsoDate, style: DateStyle) => string;
+  formatRange: (range: DateRange, style: DateStyle) => string;
+  formatTime: (time: TimeOfDay) => string;
+}
+
+// Intl calls are slow on Hermes, and screens format the same dates on every render.
+const formatDateCached = weakMapMemoize(formatDate);
+
+const createDateFormatter = weakMapMemoize(
+  ({ locale, uses24HourClock }: RegionSettings): DateFormatter => ({
+    formatDate: (date, style) => formatDateCached(date, style, locale),
+    formatRange: ({ startDate, endDate }, style) =>
+      [...new Set([startDate, endDate])]
+        .map((date) => formatDateCached(date, style, locale))
+        .join(' to '),
+    formatTime: (time) => formatTime(time, locale, uses24HourClock),
+  }),
+);
+
+/** Formats dates and times for the device's region. */
+export function useDateFormatter(): DateFormatter {
+  return createDateFormatter(useAppSelector(selectRegion));
+}

@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from './use-services';
+
+const TICK_MS = 1000;
+
+export interface SessionTimer {
+  elapsedMs: number;
+  isRunning: boolean;
+  resumeTimer: () => void;
+}
+
+/**
+ * Starts on mount, updates once a second, and pauses when the app leaves the foreground. Elapsed
+ * time is read from the clock, so a late tick does not delay the next one.
+ */
+export function useSessionTimer(): SessionTimer {
+  const { clock } = useServices();
+  const [elapsedMs, setElapsedMs] = useState(0);
+  // The clock time at which elapsed time was 0. Null while paused.
+  const [originMs, setOriginMs] = useState<number | null>(() => clock.getTimeMs());
+
+  useEffect(() => {
+    if (originMs === null) return undefined;
+    const readElapsedMs = (): number => Math.max(0, clock.getTimeMs() - originMs);
+
+    let timer: ReturnType<typeof setTimeout>;
+    function scheduleTick(): void {
+      timer = setTimeout(
+        () => {
+          setElapsedMs(readElapsedMs());
+          scheduleTick();
+        },
+        TICK_MS - (readElapsedMs() % TICK_MS),
+      );
+    }
+    scheduleTick();
+
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') return;
+      setElapsedMs(readElapsedMs());
+      setOriginMs(null);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [clock, originMs]);
+
+  return {
+    elapsedMs,
+    isRunning: originMs !== null,
+    resumeTimer: () => setOriginMs(clock.getTimeMs() - elapsedMs),
+  };
+}
