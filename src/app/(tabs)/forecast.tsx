@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ForecastDayCard } from '@/components/forecast/ForecastDayCard';
+import { PeakWindows } from '@/components/forecast/PeakWindows';
+import { NoEstimateCard } from '@/components/today/NoEstimateCard';
+import { AppText } from '@/components/ui/AppText';
+import { PageHeading } from '@/components/ui/PageHeading';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { TabPage } from '@/components/ui/TabPage';
+import { TextButton } from '@/components/ui/TextButton';
+import { useHealthRefresh } from '@/hooks/use-health-refresh';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectForecast } from '@/store/selectors';
+
+export default function ForecastScreen(): ReactElement {
+  const forecast = useAppSelector(selectForecast);
+  const [today] = forecast.days;
+
+  return (
+    <TabPage onRefresh={useHealthRefresh()}>
+      <PageHeading overline="Next 7 days" title="Forecast" />
+      {today ? (
+        <>
+          <PeakWindows forecast={forecast} currentDate={today.date} />
+          <SectionHeading
+            title="Day by day"
+            accessory={
+              <TextButton title="Find my best day" onPress={() => router.push('/best-day')} />
+            }
+          />
+          {forecast.days.map((day) => (
+            <ForecastDayCard key={day.date} day={day} isToday={day === today} />
+          ))}
+          {today.score.confidence === 'low' && (
+            <AppText variant="small" color="muted">
+              Confidence is high when your cycle is predictable and a watch has recorded your heart
+              rate variability on at least 7 recent days.
+            </AppText>
+          )}
+        </>
+      ) : (
+        <NoEstimateCard />
+      )}
+    </TabPage>
+  );
+}

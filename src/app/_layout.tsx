@@ -1,0 +1,63 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+
+import { AppLock } from '@/components/shell/AppLock';
+import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectLaunchStatus } from '@/store/selectors';
+import { colors } from '@/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+// A deep link opens on top of the tabs, so that closing its screen leads to Today.
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+const FONT_SOURCES = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
+const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
+const SLIDE_UP = { animation: 'slide_from_bottom', gestureDirection: 'vertical' } as const;
+
+export default function RootLayout(): ReactElement | null {
+  useAppLifecycle();
+  const status = useAppSelector(selectLaunchStatus);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const canRender = status !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (canRender) SplashScreen.hide();
+  }, [canRender]);
+
+  if (!canRender) return null;
+  // When a guard closes the current screen, the router opens the first one that is available.
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <StatusBar style="light" />
+      <AppLock>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={status === 'ready'}>
+            <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+            <Stack.Screen name="log/[date]" options={SLIDE_UP} />
+            <Stack.Screen name="breathing" options={SLIDE_UP} />
+            <Stack.Screen name="best-day" options={SLIDE_UP} />
+            <Stack.Screen name="actions" />
+            <Stack.Screen name="scores" />
+            <Stack.Screen name="disclaimer" />
+          </Stack.Protected>
+          <Stack.Protected guard={status === 'onboarding'}>
+            <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Screen name="recovery" />
+          <Stack.Screen name="privacy" />
+        </Stack>
+      </AppLock>
+    </ThemeProvider>
+  );
+}

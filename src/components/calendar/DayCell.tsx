@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FLOW_LABELS, PHASE_LABELS } from '@/components/labels';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import type { CalendarDay } from '@/domain/calendar';
+import type { Rating } from '@/domain/models';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { colors, maxTextScales, radii, type ColorName } from '@/theme';
+
+import { dayMarkStyles, getFlowDotStyle } from './day-marks';
+
+const RATING_COLORS: Record<Rating, ColorName> = {
+  S: 'onAccent',
+  A: 'accent',
+  B: 'muted',
+  C: 'muted',
+};
+
+function describeCell(day: CalendarDay, dateText: string): string {
+  const parts = [
+    dateText,
+    day.isToday && 'today',
+    day.phase && `${PHASE_LABELS[day.phase].toLowerCase()} phase`,
+    day.rating && `rating ${day.rating}`,
+    day.flow === 'none' ? day.hasLog && 'logged' : `${FLOW_LABELS[day.flow].toLowerCase()} flow`,
+    day.isPredictedPeriod && 'predicted period',
+    day.isFertile && 'fertile estimate, not for contraception',
+    day.isAnomaly && 'marked unusual',
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+export const DayCell = memo(function DayCell(day: CalendarDay): ReactElement {
+  const { date, isToday, rating, flow, isPeriodDay, isAnomaly } = day;
+  const { formatDate } = useDateFormatter();
+  const hasFlow = flow !== 'none';
+
+  return (
+    <Touchable
+      label={describeCell(day, formatDate(date, 'long'))}
+      onPress={() => router.push(`/log/${date}`)}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.cell,
+          day.isPredictedPeriod && dayMarkStyles.predicted,
+          day.isFertile && dayMarkStyles.fertile,
+        ]}
+      >
+        <View style={[styles.number, isToday && styles.today]}>
+          <AppText
+            variant="bodyStrong"
+            color={isToday ? 'page' : 'text'}
+            maxFontSizeMultiplier={maxTextScales.graphic}
+          >
+            {Number(date.slice(8))}
+          </AppText>
+        </View>
+        <View style={[styles.rating, rating === 'S' && styles.topRating]}>
+          {rating && (
+            <AppText
+              variant="tinyStrong"
+              color={RATING_COLORS[rating]}
+              maxFontSizeMultiplier={maxTextScales.graphic}
+            >
+              {rating}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.marks}>
+          {hasFlow && <View style={getFlowDotStyle(flow)} />}
+          {!hasFlow && isPeriodDay && <View style={dayMarkStyles.periodDay} />}
+          {!hasFlow && !isPeriodDay && !isAnomaly && day.hasLog && (
+            <View style={dayMarkStyles.log} />
+          )}
+          {isAnomaly && <View style={dayMarkStyles.anomaly} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  target: { padding: 1.5 },
+  cell: {
+    alignItems: 'center',
+    paddingVertical: 3,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  number: { minWidth: 27, alignItems: 'center', borderRadius: radii.pill },
+  today: { backgroundColor: colors.text },
+  rating: {
+    width: 20,
+    height: 17,
+    marginTop: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+  },
+  topRating: { backgroundColor: colors.accent },
+  marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

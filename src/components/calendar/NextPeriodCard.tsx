@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '@/components/format-values';
+import { CONFIDENCE_LABELS } from '@/components/labels';
+import { describePrediction } from '@/components/prediction-text';
+import { NoEstimateCard } from '@/components/today/NoEstimateCard';
+import { InfoCard } from '@/components/ui/InfoCard';
+import type { Prediction } from '@/domain/prediction';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectCurrentDate, selectPrediction } from '@/store/selectors';
+
+function describeBasis({ isExpected, cycleCount, lengthDays, confidence }: Prediction): string {
+  if (isExpected) return 'From the date you marked';
+  const source =
+    cycleCount > 0
+      ? `your last ${formatCount(cycleCount, 'cycle')}`
+      : `your usual ${lengthDays} days`;
+  return `From ${source} · ${CONFIDENCE_LABELS[confidence].toLowerCase()}`;
+}
+
+export function NextPeriodCard(): ReactElement {
+  const prediction = useAppSelector(selectPrediction);
+  const currentDate = useAppSelector(selectCurrentDate);
+  const formatter = useDateFormatter();
+  if (!prediction) return <NoEstimateCard />;
+
+  const { headline, details } = describePrediction(prediction, currentDate, formatter);
+  return (
+    <InfoCard
+      icon="water"
+      color="menstrual"
+      overline="Next period"
+      title={headline}
+      details={[...details, describeBasis(prediction)]}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { space } from '@/theme';
+
+/** A notice under a list row. */
+export function RowMessage(props: ComponentProps<typeof Notice>): ReactElement {
+  return (
+    <View style={styles.message}>
+      <Notice {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginBottom: space.gap },
+});

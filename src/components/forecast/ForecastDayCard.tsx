@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RadarChart } from '@/components/charts/RadarChart';
+import { CONFIDENCE_LABELS, DIMENSION_LABELS, PHASE_LABELS } from '@/components/labels';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { RatingTile } from '@/components/ui/RatingTile';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ScoredDay } from '@/domain/forecast';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { space } from '@/theme';
+
+interface ForecastDayCardProps {
+  day: ScoredDay;
+  isToday: boolean;
+}
+
+export function ForecastDayCard({ day, isToday }: ForecastDayCardProps): ReactElement {
+  const { date, position, score, isQuietMode } = day;
+  const { formatDate } = useDateFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const title = isToday ? 'Today' : formatDate(date, 'short');
+  const dimension = DIMENSION_LABELS[score.topDimension];
+  const confidence = CONFIDENCE_LABELS[score.confidence];
+  const energy = `Energy ${score.energy}`;
+  const recovery = `Recovery need ${score.recoveryNeed}`;
+  const label = [
+    title,
+    `rating ${score.rating}`,
+    `best for ${dimension}`,
+    energy,
+    recovery,
+    confidence,
+    isQuietMode && 'Quiet Mode',
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={label}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.summary}
+      >
+        <RatingTile rating={score.rating} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="small" color={position.phase}>{`Day ${position.cycleDay}`}</AppText>
+          </View>
+          <View style={styles.line}>
+            <AppText variant="small">{dimension}</AppText>
+            <AppText variant="small" color="muted">
+              {confidence}
+            </AppText>
+          </View>
+          <View style={styles.line}>
+            <AppText variant="small" color="muted">
+              {energy}
+            </AppText>
+            <AppText variant="small" color="muted">
+              {recovery}
+            </AppText>
+          </View>
+          {isQuietMode && (
+            <View style={styles.badge}>
+              <Pill text="Quiet Mode" color="calm" icon="moon" />
+            </View>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.details}>
+          <RadarChart values={score} />
+          <Pill text={`${PHASE_LABELS[position.phase]} phase`} color={position.phase} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.gap },
+  lines: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.inline,
+  },
+  badge: { marginTop: 6 },
+  details: { gap: space.gap, paddingHorizontal: space.card, paddingBottom: space.card },
+});

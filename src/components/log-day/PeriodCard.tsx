@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FLOW_LABELS } from '@/components/labels';
+import { Card } from '@/components/ui/Card';
+import { Choice, ChoiceGroup } from '@/components/ui/Choice';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { isPeriodFlow } from '@/domain/day-logs';
+import { FLOWS, type Flow } from '@/domain/models';
+import type { PeriodContext } from '@/domain/period-context';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+
+import type { FieldGroupProps } from './log-day-form';
+
+const FLOW_ICON_SIZES: Record<Flow, number> = {
+  none: 16,
+  spotting: 11,
+  light: 15,
+  medium: 19,
+  heavy: 24,
+};
+
+interface PeriodCardProps extends FieldGroupProps {
+  context: PeriodContext;
+  isStoredStart: boolean;
+}
+
+export function PeriodCard({ control, context, isStoredStart }: PeriodCardProps): ReactElement {
+  const { field: flow } = useController({ control, name: 'flow' });
+  const { field: start } = useController({ control, name: 'isPeriodStart' });
+  const { field: end } = useController({ control, name: 'isPeriodEnd' });
+  const { formatDate } = useDateFormatter();
+
+  function getAdvice(): string | null {
+    if (isStoredStart) {
+      return !start.value && context.hasEarlierCycle
+        ? 'Saving joins this cycle to the one before it.'
+        : null;
+    }
+    if (start.value) {
+      const movedDates = context.movedStartDates
+        .map((date) => formatDate(date, 'short'))
+        .join(' and ');
+      return movedDates ? `Saving moves your period start from ${movedDates} to this day.` : null;
+    }
+    return isPeriodFlow(flow.value) && !context.isInPeriod
+      ? 'Is this the first day of a period? If so, turn on "My period started".'
+      : null;
+  }
+
+  const advice = getAdvice();
+  return (
+    <Card title="Flow">
+      <ChoiceGroup role="radiogroup" aria-label="Flow">
+        {FLOWS.map((option) => (
+          <Choice
+            key={option}
+            role="radio"
+            shape="tile"
+            color={option === 'none' ? 'muted' : 'menstrual'}
+            icon={{ name: option === 'none' ? 'remove' : 'water', size: FLOW_ICON_SIZES[option] }}
+            text={FLOW_LABELS[option]}
+            isChecked={flow.value === option}
+            onPress={() => flow.onChange(option)}
+          />
+        ))}
+      </ChoiceGroup>
+      <View>
+        <SwitchRow label="My period started" value={start.value} onChange={start.onChange} />
+        {(context.canEndPeriod || start.value) && (
+          <SwitchRow label="My period ended" value={end.value} onChange={end.onChange} />
+        )}
+      </View>
+      {advice && <Notice text={advice} />}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackPage } from '@/components/ui/StackPage';
+import { useAppLock } from '@/hooks/use-app-lock';
+
+/** Covers any open sheet too: iOS needs an overlay window for that, and Android a newer dialog. */
+function TopLayer({ children }: PropsWithChildren): ReactElement {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent>
+      {children}
+    </Modal>
+  );
+}
+
+/** The screens stay mounted under the lock, so an open form keeps its entries. */
+export function AppLock({ children }: PropsWithChildren): ReactElement {
+  const { isLocked, requestUnlock } = useAppLock();
+
+  return (
+    <>
+      <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
+        {children}
+      </View>
+      {isLocked && (
+        <TopLayer>
+          <View style={StyleSheet.absoluteFill}>
+            <StackPage
+              footer={<Button label="Unlock" icon="lock-open-outline" onPress={requestUnlock} />}
+            >
+              <EmptyState
+                icon="lock-closed"
+                title="Tidemark is locked"
+                message="Unlock it the way you unlock your phone."
+              />
+            </StackPage>
+          </View>
+        </TopLayer>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CycleRing } from '@/components/charts/CycleRing';
+import { CONFIDENCE_LABELS } from '@/components/labels';
+import { describePrediction } from '@/components/prediction-text';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { RatingTile } from '@/components/ui/RatingTile';
+import { getRingSegments } from '@/domain/timeline';
+import { useCardContentWidth } from '@/hooks/use-card-content-width';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectPrediction, selectToday } from '@/store/selectors';
+import { sizes, space } from '@/theme';
+
+import { NoEstimateCard } from './NoEstimateCard';
+import { PhaseButton } from './PhaseButton';
+
+const MAX_RING_SIZE = 160;
+const RING_SHARE_OF_WIDTH = 0.47;
+
+export function CycleCard(): ReactElement {
+  const { date, position, score, log } = useAppSelector(selectToday);
+  const prediction = useAppSelector(selectPrediction);
+  const formatter = useDateFormatter();
+  const ringSize = Math.min(MAX_RING_SIZE, useCardContentWidth() * RING_SHARE_OF_WIDTH);
+  if (!position || !score || !prediction) return <NoEstimateCard />;
+
+  const { headline, details } = describePrediction(prediction, date, formatter);
+  const showsConfidence = prediction.confidence === 'low' && prediction.status !== 'late';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <CycleRing
+          segments={getRingSegments(position)}
+          cycleDay={position.cycleDay}
+          size={ringSize}
+        />
+        <View style={styles.facts}>
+          <PhaseButton phase={position.phase} />
+          <View style={styles.score}>
+            <RatingTile rating={score.rating} size={sizes.touchTarget} />
+            <View accessible aria-label={`Energy ${score.energy} out of 100`}>
+              <AppText variant="metric">{score.energy}</AppText>
+              <AppText variant="small" color="muted" style={styles.energyLabel}>
+                Energy
+              </AppText>
+            </View>
+          </View>
+          <View accessible>
+            <AppText variant="bodyStrong">{headline}</AppText>
+            {(showsConfidence ? [...details, CONFIDENCE_LABELS.low] : details).map((line) => (
+              <AppText key={line} variant="small" color="muted">
+                {line}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      </View>
+      <Button
+        label="Log today"
+        icon={log ? 'checkmark' : 'add'}
+        onPress={() => router.push(`/log/${date}`)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.card, paddingTop: space.gap },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.card },
+  facts: { flex: 1, gap: 6 },
+  score: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    marginBottom: space.tight,
+  },
+  energyLabel: { marginTop: -3 },
+});

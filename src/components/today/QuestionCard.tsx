@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { InfoCard } from '@/components/ui/InfoCard';
+import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
+import { useThunkRunner } from '@/hooks/use-thunk-runner';
+import type { AppThunk } from '@/store/types';
+import { space } from '@/theme';
+
+type Answer = { label: string } & ({ thunk: AppThunk } | { onPress: () => void });
+
+interface QuestionCardProps {
+  icon: IconName;
+  title: string;
+  details: string;
+  /** The first answer is the suggested one. */
+  answers: Answer[];
+}
+
+export function QuestionCard({ answers, ...cardProps }: QuestionCardProps): ReactElement {
+  const { runThunk, error } = useThunkRunner();
+
+  return (
+    <InfoCard isTinted {...cardProps}>
+      <View style={styles.answers}>
+        {answers.map((answer, index) => (
+          <View key={answer.label} style={styles.answer}>
+            <Button
+              label={answer.label}
+              variant={index === 0 ? 'primary' : 'secondary'}
+              isCompact
+              onPress={'thunk' in answer ? () => runThunk(answer.thunk) : answer.onPress}
+            />
+          </View>
+        ))}
+      </View>
+      <SaveErrorNotice error={error} />
+    </InfoCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inline },
+  answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MISSING_VALUE } from '@/components/format-values';
+import { AppText } from '@/components/ui/AppText';
+import { cardStyles } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { space, type ColorName } from '@/theme';
+
+export interface Stat {
+  title: string;
+  value: string | null;
+  unit?: string;
+  details: string[];
+  detailColor?: ColorName;
+}
+
+export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void }): ReactElement {
+  const { title, value, unit, details, detailColor = 'muted' } = stat;
+  const spokenValue = value && [value, unit].filter(Boolean).join(' ');
+
+  return (
+    <Touchable
+      label={[title, spokenValue, ...details].filter(Boolean).join(', ')}
+      hint="Explains these numbers"
+      onPress={onPress}
+      style={[cardStyles.card, styles.card]}
+    >
+      <AppText variant="overline" color="muted">
+        {title}
+      </AppText>
+      <AppText variant="metric" color={value ? 'text' : 'muted'} style={styles.value}>
+        {value ?? MISSING_VALUE}
+        {value && unit && <AppText variant="smallStrong" color="muted">{` ${unit}`}</AppText>}
+      </AppText>
+      {details.map((line) => (
+        <AppText key={line} variant="small" color={detailColor}>
+          {line}
+        </AppText>
+      ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Three cards share a row, and wrap when their text needs more room.
+  card: {
+    flexGrow: 1,
+    minWidth: '31%',
+    maxWidth: '100%',
+    gap: 0,
+    paddingVertical: space.gap,
+    paddingLeft: space.gap,
+    paddingRight: space.tight,
+  },
+  value: { marginTop: space.tight, marginBottom: 2 },
+});
