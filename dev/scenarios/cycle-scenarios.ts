@@ -1,0 +1,68 @@
+import { addDays, type IsoDate } from '@/domain/dates';
+import { EMPTY_HISTORY } from '@/domain/defaults';
+import type { CycleHistory } from '@/domain/models';
+
+import { generateRecords, generateYears } from './generate-records';
+import { REGULAR_LENGTHS, type Scenario } from './scenario';
+
+export function createCycleScenario(
+  cycleDay: number,
+  cycleLengths: number[],
+  changeHistory: (currentDate: IsoDate) => Partial<CycleHistory> = () => ({}),
+): Scenario {
+  return (currentDate) => {
+    const records = generateRecords({ currentDate, cycleDay, cycleLengths });
+    return {
+      records: { ...records, history: { ...records.history, ...changeHistory(currentDate) } },
+    };
+  };
+}
+
+function createPause(
+  currentDate: IsoDate,
+  startDaysAgo: number,
+  endDaysAgo?: number,
+): Partial<CycleHistory> {
+  const endDate = endDaysAgo === undefined ? null : addDays(currentDate, -endDaysAgo);
+  return { pauseIntervals: [{ startDate: addDays(currentDate, -startDaysAgo), endDate }] };
+}
+
+export const CYCLE_SCENARIOS: Record<string, Scenario> = {
+  empty: (currentDate) => {
+    const records = generateRecords({ currentDate, cycleDay: 1, cycleLengths: [] });
+    return { records: { ...records, history: EMPTY_HISTORY } };
+  },
+  'first-cycle': (currentDate) => ({
+    records: { ...generateRecords({ currentDate, cycleDay: 11, cycleLengths: [] }), dayLogs: [] },
+  }),
+  regular: createCycleScenario(11, REGULAR_LENGTHS),
+  period: createCycleScenario(3, REGULAR_LENGTHS),
+  luteal: createCycleScenario(19, REGULAR_LENGTHS),
+  irregular: createCycleScenario(11, [24, 35, 26, 40]),
+  'long-irregular': createCycleScenario(22, [52, 38, 45, 58, 36, 47]),
+  due: createCycleScenario(28, REGULAR_LENGTHS),
+  late: createCycleScenario(35, REGULAR_LENGTHS),
+  expected: createCycleScenario(26, REGULAR_LENGTHS, (currentDate) => ({
+    expectedStartDate: currentDate,
+  })),
+  'missed-log': createCycleScenario(11, [28, 27, 29, 57, 28]),
+  'over-90-days': createCycleScenario(104, REGULAR_LENGTHS),
+  paused: createCycleScenario(120, REGULAR_LENGTHS, (currentDate) => createPause(currentDate, 80)),
+  'pause-ended': createCycleScenario(420, REGULAR_LENGTHS, (currentDate) =>
+    createPause(currentDate, 380, 0),
+  ),
+  'after-pregnancy': createCycleScenario(9, [...REGULAR_LENGTHS, 430], (currentDate) =>
+    createPause(currentDate, 395, 8),
+  ),
+  patterns: (currentDate) => ({
+    records: generateRecords({
+      currentDate,
+      cycleDay: 27,
+      cycleLengths: REGULAR_LENGTHS,
+      logRate: 0.85,
+      hasWatch: true,
+      hasPatterns: true,
+    }),
+  }),
+  'ten-years': (currentDate) => ({ records: generateYears(10, currentDate) }),
+};
