@@ -36,7 +36,7 @@ export function describePrediction(
       countDaysBetween(currentDate, bound),
     );
     return {
-      headline: `Period ${formatRange(range, 'dayMonth')}`,
+      headline: `Period likely\n${formatRange(range, 'dayMonth')}`,
       details: [`In ${earliest} to ${latest} days`],
     };
   }

@@ -16,6 +16,7 @@ export function NotesCard({ control }: FieldGroupProps): ReactElement {
     <Card>
       <LabeledInput
         label="Notes"
+        isCardTitle
         counter={`${countCharacters(notes.value)} / ${LIMITS.notesLength}`}
         error={fieldState.error?.message}
         placeholder="Anything worth remembering?"

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { BackHandler } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { ImportRow } from '@/components/data/ImportRow';
 import { HealthAccessNotice } from '@/components/health/HealthAccessNotice';
@@ -20,6 +20,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import { completeOnboarding, type OnboardingAnswers } from '@/store/onboarding';
 import { selectCurrentDate } from '@/store/selectors';
+import { space } from '@/theme';
 
 import { CycleStep } from './CycleStep';
 import { HealthStep } from './HealthStep';
@@ -78,12 +79,14 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <StackPage key={step} footer={footers[step]}>
-      <ProgressBar
-        label={`Step ${stepIndex + 1} of ${STEPS.length}`}
-        value={stepIndex + 1}
-        max={STEPS.length}
-        isSegmented
-      />
+      <View style={styles.progress}>
+        <ProgressBar
+          label={`Step ${stepIndex + 1} of ${STEPS.length}`}
+          value={stepIndex + 1}
+          max={STEPS.length}
+          isSegmented
+        />
+      </View>
       {step === 'welcome' && <WelcomeStep />}
       {step === 'cycle' && (
         <>
@@ -107,3 +110,7 @@ export function OnboardingScreen(): ReactElement {
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginBottom: space.gap },
+});

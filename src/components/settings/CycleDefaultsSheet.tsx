@@ -46,7 +46,7 @@ export function CycleDefaultsSheet({
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <AppText color="muted">
-        Once you have logged a full cycle, predictions use your real lengths instead.
+        Once you have logged a full cycle, predictions use your real cycle lengths.
       </AppText>
       <CycleDefaultsFields
         values={values}

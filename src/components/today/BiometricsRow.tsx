@@ -31,7 +31,7 @@ export function BiometricsRow(): ReactElement | null {
     if (!score) return null;
     return (
       <View style={styles.phaseOnly}>
-        <Pill text="Phase-only estimate" icon="ellipse-outline" />
+        <Pill text="Phase-only estimate" />
         <AppText variant="small" color="muted">
           {hasSamples ? "Today's watch data hasn't arrived yet." : 'From your cycle and logs.'}
         </AppText>

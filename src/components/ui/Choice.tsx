@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const TEXT_VARIANTS = { chip: 'smallStrong', tile: 'bodyStrong' } as const;
+
 interface ChoiceProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
   text: string;
   /** The spoken label, where `text` is not clear alone. */
@@ -20,7 +22,9 @@ interface ChoiceProps extends Omit<TouchableProps, 'label' | 'children' | 'style
 /** One selectable option. */
 export function Choice(props: ChoiceProps): ReactElement {
   const { text, label = text, shape = 'chip', color = 'accent', icon, ...touchableProps } = props;
-  const foreground = props.isChecked ? color : 'muted';
+  // An option without a checked state is a button, so it is not dimmed.
+  const uncheckedColor = props.isChecked === undefined ? 'text' : 'muted';
+  const foreground = props.isChecked ? color : uncheckedColor;
   const checkedStyle = { ...getTintStyle(color), borderColor: colors[color] };
 
   return (
@@ -34,7 +38,11 @@ export function Choice(props: ChoiceProps): ReactElement {
           <Icon {...icon} color={foreground} />
         </View>
       )}
-      <AppText variant={icon ? 'tinyStrong' : 'bodyStrong'} color={foreground} align="center">
+      <AppText
+        variant={icon ? 'tinyStrong' : TEXT_VARIANTS[shape]}
+        color={foreground}
+        align="center"
+      >
         {text}
       </AppText>
     </Touchable>

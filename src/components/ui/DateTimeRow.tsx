@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useServices } from '@/hooks/use-services';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
+import { space } from '@/theme';
 
 import { AppText } from './AppText';
 import { ListRow } from './ListRow';
@@ -51,10 +52,14 @@ export function DateTimeRow({
         />
       )}
       {error && (
-        <AppText variant="small" color="danger" role="alert">
+        <AppText variant="small" color="danger" role="alert" style={styles.error}>
           {error}
         </AppText>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginTop: -space.tight, marginBottom: space.inline },
+});

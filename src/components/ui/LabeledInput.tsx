@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 
 interface LabeledInputProps extends TextInputProps {
   label: string;
+  isCardTitle?: boolean;
   /** Shown opposite the label. */
   counter?: string;
   error?: string;
@@ -14,6 +15,7 @@ interface LabeledInputProps extends TextInputProps {
 
 export function LabeledInput({
   label,
+  isCardTitle,
   counter,
   error,
   ...inputProps
@@ -21,7 +23,7 @@ export function LabeledInput({
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
-        <AppText variant="bodyStrong" style={styles.label}>
+        <AppText variant={isCardTitle ? 'section' : 'bodyStrong'} style={styles.label}>
           {label}
         </AppText>
         {counter && (

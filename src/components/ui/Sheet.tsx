@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
   },
   title: { flex: 1 },
-  content: { gap: space.gap, paddingHorizontal: space.gutter },
-  footer: { gap: space.inline, paddingTop: space.tight, paddingHorizontal: space.gutter },
+  content: { gap: space.gap, paddingHorizontal: space.gutter, paddingBottom: space.tight },
+  footer: { gap: space.inline, paddingHorizontal: space.gutter },
 });

@@ -36,6 +36,7 @@ export function TabPage({ onRefresh, children }: TabPageProps): ReactElement {
     <SafeAreaView edges={['top']} style={pageStyles.page}>
       <ScrollView
         ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.content}
         refreshControl={refreshControl}
       >
