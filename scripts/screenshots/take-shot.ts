@@ -41,6 +41,14 @@ export async function takeShot(
 
   try {
     await page.clock.install({ time: CLOCK_START });
+    // react-native-web reports a constant font scale, which layouts read to make room for text.
+    await page.route('**/*.js', async (route) => {
+      const source = await (await route.fetch()).text();
+      await route.fulfill({
+        contentType: 'text/javascript',
+        body: source.replaceAll('fontScale:1,', `fontScale:${textScale},`),
+      });
+    });
     await page.addInitScript({ path: path.join(__dirname, 'page-scripts.js') });
     await page.goto(
       `${baseUrl}${shot.path ?? '/'}?scenario=${shot.scenario}${shot.showsPanel ? '' : '&panel=hidden'}`,

@@ -125,6 +125,7 @@ const DATE_STYLES = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   monthShort: { month: 'short' },
+  monthYearShort: { month: 'short', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -19,8 +19,14 @@ export interface DateFormatter {
   formatTime: (time: TimeOfDay) => string;
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+const UNBREAKABLE_STYLES: DateStyle[] = ['dayMonth', 'short'];
+
 // Intl calls are slow on Hermes, and screens format the same dates on every render.
-const formatDateCached = weakMapMemoize(formatDate);
+const formatDateCached = weakMapMemoize((date: IsoDate, style: DateStyle, locale: string) => {
+  const text = formatDate(date, style, locale);
+  return UNBREAKABLE_STYLES.includes(style) ? text.replaceAll(' ', NO_BREAK_SPACE) : text;
+});
 
 const createDateFormatter = weakMapMemoize(
   ({ locale, uses24HourClock }: RegionSettings): DateFormatter => ({

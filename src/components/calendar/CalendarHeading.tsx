@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PageHeading } from '@/components/ui/PageHeading';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -13,6 +14,9 @@ export interface MonthControlProps {
   onMonthChange: (month: IsoMonth) => void;
 }
 
+// Below this width a long month name wraps, and the grid would jump between months.
+const MIN_LONG_TITLE_WIDTH = 375;
+
 const STEPS = [
   { offset: -1, label: 'Previous month', icon: 'chevron-back' },
   { offset: 1, label: 'Next month', icon: 'chevron-forward' },
@@ -21,6 +25,8 @@ const STEPS = [
 export function CalendarHeading({ month, onMonthChange }: MonthControlProps): ReactElement {
   const currentDate = useAppSelector(selectCurrentDate);
   const { formatDate } = useDateFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const titleStyle = width / fontScale < MIN_LONG_TITLE_WIDTH ? 'monthYearShort' : 'monthYear';
 
   const buttons = STEPS.map(({ offset, label, icon }) => (
     <RoundButton
@@ -32,6 +38,6 @@ export function CalendarHeading({ month, onMonthChange }: MonthControlProps): Re
     />
   ));
   return (
-    <PageHeading overline="Calendar" title={formatDate(month, 'monthYear')} accessory={buttons} />
+    <PageHeading overline="Calendar" title={formatDate(month, titleStyle)} accessory={buttons} />
   );
 }

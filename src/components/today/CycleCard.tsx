@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CycleRing } from '@/components/charts/CycleRing';
 import { CONFIDENCE_LABELS } from '@/components/labels';
@@ -21,11 +21,14 @@ import { PhaseButton } from './PhaseButton';
 
 const MAX_RING_SIZE = 160;
 const RING_SHARE_OF_WIDTH = 0.47;
+// With large text the facts no longer fit beside the ring, and wrap below it.
+const MIN_FACTS_WIDTH = 110;
 
 export function CycleCard(): ReactElement {
   const { date, position, score, log } = useAppSelector(selectToday);
   const prediction = useAppSelector(selectPrediction);
   const formatter = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
   const ringSize = Math.min(MAX_RING_SIZE, useCardContentWidth() * RING_SHARE_OF_WIDTH);
   if (!position || !score || !prediction) return <NoEstimateCard />;
 
@@ -39,7 +42,7 @@ export function CycleCard(): ReactElement {
           cycleDay={position.cycleDay}
           size={ringSize}
         />
-        <View style={styles.facts}>
+        <View style={[styles.facts, { flexBasis: MIN_FACTS_WIDTH * fontScale }]}>
           <PhaseButton phase={position.phase} />
           <View style={styles.score}>
             <RatingTile rating={score.rating} size={sizes.touchTarget} />
@@ -71,8 +74,14 @@ export function CycleCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: space.card, paddingTop: space.gap },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.card },
-  facts: { flex: 1, gap: 6 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.card,
+  },
+  facts: { flexGrow: 1, flexShrink: 1, gap: 6 },
   score: {
     flexDirection: 'row',
     flexWrap: 'wrap',

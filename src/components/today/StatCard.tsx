@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MISSING_VALUE } from '@/components/format-values';
 import { AppText } from '@/components/ui/AppText';
 import { cardStyles } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, type ColorName } from '@/theme';
+
+// Three cards share a row on the narrowest phone, and wrap when the text is larger.
+const MIN_CARD_WIDTH = 86;
 
 export interface Stat {
   title: string;
@@ -17,6 +20,7 @@ export interface Stat {
 
 export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void }): ReactElement {
   const { title, value, unit, details, detailColor = 'muted' } = stat;
+  const { fontScale } = useWindowDimensions();
   const spokenValue = value && [value, unit].filter(Boolean).join(' ');
 
   return (
@@ -24,7 +28,7 @@ export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void })
       label={[title, spokenValue, ...details].filter(Boolean).join(', ')}
       hint="Explains these numbers"
       onPress={onPress}
-      style={[cardStyles.card, styles.card]}
+      style={[cardStyles.card, styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
     >
       <AppText variant="overline" color="muted">
         {title}
@@ -43,11 +47,9 @@ export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void })
 }
 
 const styles = StyleSheet.create({
-  // Three cards share a row, and wrap when their text needs more room.
   card: {
     flexGrow: 1,
-    minWidth: '31%',
-    maxWidth: '100%',
+    flexShrink: 1,
     gap: 0,
     paddingVertical: space.gap,
     paddingLeft: space.gap,
