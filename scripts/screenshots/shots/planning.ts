@@ -16,7 +16,7 @@ export const PLANNING_SHOTS: Shot[] = [
     name: 'calendar-past-month',
     scenario: 'watch',
     steps: Array(4).fill(pressControl('Previous month')),
-    expectedText: 'September 2026',
+    expectedText: /Sept(ember)? 2026/,
   },
   {
     ...CALENDAR,

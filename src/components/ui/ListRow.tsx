@@ -3,13 +3,11 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { colors } from '@/theme';
 
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RowLabel, rowStyles, type RowLabelProps } from './RowLabel';
 import { Touchable } from './Touchable';
 
 interface ListRowProps extends RowLabelProps {
-  value?: string;
   /** Makes the row a button. */
   onPress?: () => void;
   /** Ends a button row. */
@@ -29,16 +27,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     isExpanded,
     isBusy,
   } = props;
-  const content = (
-    <>
-      <RowLabel label={label} detail={detail} color={color} />
-      {value && (
-        <AppText variant="bodyStrong" align="right" style={rowStyles.value}>
-          {value}
-        </AppText>
-      )}
-    </>
-  );
+  const content = <RowLabel label={label} detail={detail} value={value} color={color} />;
 
   if (!onPress) {
     return (

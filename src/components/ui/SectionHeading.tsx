@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, space, typeScale } from '@/theme';
 
 import { AppText } from './AppText';
+
+// With large text the accessory wraps below the title.
+const MIN_TITLE_WIDTH = 110;
 
 interface SectionHeadingProps {
   title: string;
@@ -18,9 +21,11 @@ export function SectionHeading({
   accessory,
   isInCard,
 }: SectionHeadingProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={[styles.heading, !isInCard && styles.onPage]}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText variant="section" role="heading">
           {title}
         </AppText>
@@ -39,11 +44,11 @@ export function SectionHeading({
 const ACCESSORY_OVERHANG = (sizes.touchTarget - typeScale.section.lineHeight) / 2;
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.gap },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.gap },
   onPage: { marginTop: space.gap },
-  titles: { flex: 1, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   accessory: {
-    maxWidth: '50%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     marginVertical: -ACCESSORY_OVERHANG,
     justifyContent: 'center',
