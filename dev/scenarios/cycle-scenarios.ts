@@ -3,7 +3,7 @@ import { EMPTY_HISTORY } from '@/domain/defaults';
 import type { CycleHistory } from '@/domain/models';
 
 import { generateRecords, generateYears } from './generate-records';
-import { REGULAR_LENGTHS, type Scenario } from './scenario';
+import { REGULAR_LENGTHS, type Scenario, type ScenarioSetup } from './scenario';
 
 export function createCycleScenario(
   cycleDay: number,
@@ -25,6 +25,23 @@ function createPause(
 ): Partial<CycleHistory> {
   const endDate = endDaysAgo === undefined ? null : addDays(currentDate, -endDaysAgo);
   return { pauseIntervals: [{ startDate: addDays(currentDate, -startDaysAgo), endDate }] };
+}
+
+/** Her energy is lowest in the ovulatory phase, which has the highest ratings. */
+function createEnergyDisagreement(currentDate: IsoDate): ScenarioSetup {
+  const records = generateRecords({
+    currentDate,
+    cycleDay: 14,
+    cycleLengths: REGULAR_LENGTHS,
+    logRate: 1,
+  });
+  const ovulatoryDates = records.history.cycles.flatMap(({ startDate }) =>
+    [-16, -15, -14].map((offset) => addDays(startDate, offset)),
+  );
+  const dayLogs = records.dayLogs.map((log) =>
+    ovulatoryDates.includes(log.date) ? { ...log, energy: 2 } : log,
+  );
+  return { records: { ...records, dayLogs } };
 }
 
 export const CYCLE_SCENARIOS: Record<string, Scenario> = {
@@ -64,5 +81,20 @@ export const CYCLE_SCENARIOS: Record<string, Scenario> = {
       hasPatterns: true,
     }),
   }),
+  'energy-disagreement': createEnergyDisagreement,
+  'second-cycle': createCycleScenario(11, [30]),
+  'paused-with-watch': (currentDate) => {
+    const records = generateRecords({
+      currentDate,
+      cycleDay: 40,
+      cycleLengths: REGULAR_LENGTHS,
+      hasWatch: true,
+    });
+    return {
+      records: { ...records, history: { ...records.history, ...createPause(currentDate, 12) } },
+      device: { isHealthSyncEnabled: true, isHistoryOfferAnswered: true },
+    };
+  },
+  'left-out-cycles': createCycleScenario(11, [28, 29, 27, 28, 96, 12, 35, 28]),
   'ten-years': (currentDate) => ({ records: generateYears(10, currentDate) }),
 };

@@ -10,11 +10,15 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TabPage } from '@/components/ui/TabPage';
 import { TextButton } from '@/components/ui/TextButton';
 import { useHealthRefresh } from '@/hooks/use-health-refresh';
+import { useLoadedPatterns } from '@/hooks/use-loaded-patterns';
 import { useAppSelector } from '@/hooks/use-store';
+import { selectForecastNotes } from '@/store/pattern-selectors';
 import { selectForecast } from '@/store/selectors';
 
 export default function ForecastScreen(): ReactElement {
   const forecast = useAppSelector(selectForecast);
+  const notesByDay = useAppSelector(selectForecastNotes);
+  const arePatternsLoaded = useLoadedPatterns();
   const [today] = forecast.days;
 
   return (
@@ -29,8 +33,13 @@ export default function ForecastScreen(): ReactElement {
               <TextButton title="Find my best day" onPress={() => router.push('/best-day')} />
             }
           />
-          {forecast.days.map((day) => (
-            <ForecastDayCard key={day.date} day={day} isToday={day === today} />
+          {forecast.days.map((day, index) => (
+            <ForecastDayCard
+              key={day.date}
+              day={day}
+              isToday={day === today}
+              notes={arePatternsLoaded ? notesByDay[index] : undefined}
+            />
           ))}
           {today.score.confidence === 'low' && (
             <AppText variant="small" color="muted">

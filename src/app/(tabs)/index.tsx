@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TodayActions } from '@/components/actions/TodayActions';
 import { HistoryOfferCard } from '@/components/health/HistoryOfferCard';
+import { TodayPatternsCard } from '@/components/patterns/TodayPatternsCard';
 import { BiometricsRow } from '@/components/today/BiometricsRow';
 import { CycleCard } from '@/components/today/CycleCard';
 import { ExpectedStartCard } from '@/components/today/ExpectedStartCard';
@@ -26,6 +27,7 @@ export default function TodayScreen(): ReactElement {
       <HistoryOfferCard />
       <MissedLogCard />
       <BiometricsRow />
+      <TodayPatternsCard />
       <StrengthsCard />
       <TodayActions />
       <InfoCard

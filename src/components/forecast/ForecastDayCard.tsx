@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RadarChart } from '@/components/charts/RadarChart';
 import { CONFIDENCE_LABELS, DIMENSION_LABELS, PHASE_LABELS } from '@/components/labels';
+import { describeNote } from '@/components/patterns/pattern-text';
+import { PatternNoteLine } from '@/components/patterns/PatternNoteLine';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -10,15 +12,18 @@ import { Pill } from '@/components/ui/Pill';
 import { RatingTile } from '@/components/ui/RatingTile';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScoredDay } from '@/domain/forecast';
+import type { PatternNote } from '@/domain/patterns';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { space } from '@/theme';
 
 interface ForecastDayCardProps {
   day: ScoredDay;
   isToday: boolean;
+  /** The first is always shown, and the others when the card is expanded. */
+  notes?: PatternNote[];
 }
 
-export function ForecastDayCard({ day, isToday }: ForecastDayCardProps): ReactElement {
+export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardProps): ReactElement {
   const { date, position, score, isQuietMode } = day;
   const { formatDate } = useDateFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,6 +33,7 @@ export function ForecastDayCard({ day, isToday }: ForecastDayCardProps): ReactEl
   const confidence = CONFIDENCE_LABELS[score.confidence];
   const energy = `Energy ${score.energy}`;
   const recovery = `Recovery need ${score.recoveryNeed}`;
+  const [firstNote, ...otherNotes] = notes.map(describeNote);
   const label = [
     title,
     `rating ${score.rating}`,
@@ -36,6 +42,7 @@ export function ForecastDayCard({ day, isToday }: ForecastDayCardProps): ReactEl
     recovery,
     confidence,
     isQuietMode && 'Quiet Mode',
+    firstNote,
   ]
     .filter(Boolean)
     .join(', ');
@@ -73,11 +80,19 @@ export function ForecastDayCard({ day, isToday }: ForecastDayCardProps): ReactEl
               <Pill text="Quiet Mode" color="calm" icon="moon" />
             </View>
           )}
+          {firstNote && (
+            <View style={styles.badge}>
+              <PatternNoteLine text={firstNote} />
+            </View>
+          )}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
+          {otherNotes.map((note) => (
+            <PatternNoteLine key={note} text={note} />
+          ))}
           <RadarChart values={score} />
           <Pill text={`${PHASE_LABELS[position.phase]} phase`} color={position.phase} />
         </View>
