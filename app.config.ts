@@ -52,7 +52,7 @@ const config: ExpoConfig = {
     './plugins/with-dialog-accent-color.ts',
     ['./plugins/with-async-storage-size.ts', { sizeMb: 200 }],
     ['./plugins/with-health-rationale-link.ts', { url: `${SCHEME}://privacy` }],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-localization',
     'react-native-health-connect',
