@@ -16,7 +16,7 @@ import {
   deviceSettingsSchema,
   profileSchema,
 } from './schemas';
-import { CYCLES_KEY, DEVICE_KEY, PROFILE_KEY } from './storage';
+import { CYCLES_KEY, DEVICE_KEY, parseMonthKey, PROFILE_KEY } from './storage';
 
 export const SCHEMA_VERSION = 1;
 
@@ -86,4 +86,19 @@ export function decodeMonth<Name extends CollectionName>(
 ): RecordsById<CollectionRecords[Name]> {
   const records = validateValue(COLLECTION_SCHEMAS[name], JSON.parse(text));
   return Object.fromEntries(records.map((record) => [record.id, record]));
+}
+
+/** Whether `text` passes the schema of `key`. It throws `NewerSchemaError` for a newer profile. */
+export function isDecodable(key: string, text: string): boolean {
+  const collection = parseMonthKey(key)?.collection;
+  try {
+    if (collection) decodeMonth(collection, text);
+    for (const name of Object.keys(DOCUMENT_KEYS) as DocumentName[]) {
+      if (DOCUMENT_KEYS[name] === key) decodeDocument(name, text);
+    }
+    return true;
+  } catch (error) {
+    if (error instanceof NewerSchemaError) throw error;
+    return false;
+  }
 }

@@ -1,10 +1,10 @@
-import { CYCLES_KEY, parseMonthKey, PROFILE_KEY, type KeyValueStorage } from './storage';
+import { isRecordKey, PROFILE_KEY, type KeyValueStorage } from './storage';
 
 /** Makes the operations that span many keys recoverable: one key records what is left to do. */
 const JOURNAL_KEY = 'journal';
 const STAGED_PREFIX = 'staged/';
 
-type JournalEntry = 'discardStaged' | 'applyStaged' | 'deleteAll';
+type JournalEntry = 'discardStaged' | 'applyStaged' | 'moveStaged' | 'deleteAll';
 
 export type ProgressListener = (fraction: number) => void;
 
@@ -20,16 +20,18 @@ async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<voi
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
-async function applyStagedValues(storage: KeyValueStorage): Promise<void> {
-  const recordKeys = (await storage.getAllKeys()).filter(
-    (key) => key === PROFILE_KEY || key === CYCLES_KEY || parseMonthKey(key) !== null,
-  );
-  await removeKeys(storage, recordKeys);
+async function removeReplacedKeys(storage: KeyValueStorage): Promise<void> {
+  await removeKeys(storage, (await storage.getAllKeys()).filter(isRecordKey));
+  await writeJournal(storage, 'moveStaged');
+}
+
+/** Each staged key is removed once it is copied, so the move needs free space for one value only. */
+async function moveStagedValues(storage: KeyValueStorage): Promise<void> {
   for (const stagedKey of await listStagedKeys(storage)) {
     const value = await storage.getItem(stagedKey);
     if (value !== null) await storage.setItem(stagedKey.slice(STAGED_PREFIX.length), value);
+    await storage.removeItem(stagedKey);
   }
-  await writeJournal(storage, 'discardStaged');
 }
 
 async function removeEveryKey(storage: KeyValueStorage): Promise<void> {
@@ -46,8 +48,9 @@ export async function replayJournal(storage: KeyValueStorage): Promise<void> {
   const entry = await storage.getItem(JOURNAL_KEY);
   if (entry === null) return;
   if (entry === 'deleteAll') await removeEveryKey(storage);
-  if (entry === 'applyStaged') await applyStagedValues(storage);
-  await removeKeys(storage, await listStagedKeys(storage));
+  if (entry === 'applyStaged') await removeReplacedKeys(storage);
+  if (entry === 'applyStaged' || entry === 'moveStaged') await moveStagedValues(storage);
+  if (entry === 'discardStaged') await removeKeys(storage, await listStagedKeys(storage));
   await storage.removeItem(JOURNAL_KEY);
 }
 
@@ -72,5 +75,6 @@ export async function commitDeletion(storage: KeyValueStorage): Promise<void> {
   } catch {
     // Full storage rejects the journal entry, and deleting must work then too.
     await removeEveryKey(storage);
+    await storage.removeItem(JOURNAL_KEY);
   }
 }

@@ -44,20 +44,33 @@ export async function readDocuments(
 }
 
 /** An absent or unreadable month is empty. */
+export async function readCollection<Name extends CollectionName>(
+  session: RepositorySession,
+  name: Name,
+  months: readonly IsoMonth[],
+): Promise<ReadResult<MonthlyRecords<CollectionRecords[Name]>>> {
+  const unreadableKeys: string[] = [];
+  const reads = months.map(async (month) => {
+    const records = await skipUnreadable(session.readMonth(name, month), unreadableKeys);
+    return [month, records ?? {}] as const;
+  });
+  return { value: Object.fromEntries(await Promise.all(reads)), unreadableKeys };
+}
+
 export async function readCollections(
   session: RepositorySession,
   months: readonly IsoMonth[],
 ): Promise<ReadResult<Collections>> {
-  const unreadableKeys: string[] = [];
-  async function readCollection(name: CollectionName): Promise<[CollectionName, unknown]> {
-    const reads = months.map(async (month) => [
-      month,
-      (await skipUnreadable(session.readMonth(name, month), unreadableKeys)) ?? {},
-    ]);
-    return [name, Object.fromEntries(await Promise.all(reads))];
-  }
-  const entries = await Promise.all(COLLECTION_NAMES.map(readCollection));
-  return { value: Object.fromEntries(entries) as Collections, unreadableKeys };
+  const results = await Promise.all(
+    COLLECTION_NAMES.map(async (name) => ({
+      name,
+      ...(await readCollection(session, name, months)),
+    })),
+  );
+  return {
+    value: Object.fromEntries(results.map(({ name, value }) => [name, value])) as Collections,
+    unreadableKeys: results.flatMap((result) => result.unreadableKeys),
+  };
 }
 
 function sortRecords<T extends DatedRecord>(records: MonthlyRecords<T>): T[] {

@@ -16,6 +16,7 @@ import {
   DOCUMENT_KEYS,
   encodeDocument,
   encodeMonth,
+  isDecodable,
   type DocumentName,
   type Documents,
 } from './codec';
@@ -41,8 +42,12 @@ export interface RepositorySession {
   writeSummary(summary: WeekSummary): Promise<void>;
   /** The months that hold a key of any collection, ascending. */
   listStoredMonths(): Promise<IsoMonth[]>;
-  /** Moves the value at `key` to a key that the app never reads. */
-  quarantineKey(key: string, suffix: string): Promise<void>;
+  /**
+   * Copies the value at `key` to a key that the app never reads. Resolves to false, and copies
+   * nothing, when the value is absent or valid.
+   */
+  quarantineInvalidValue(key: string, suffix: string): Promise<boolean>;
+  removeKey(key: string): Promise<void>;
 }
 
 /** Every method waits for the calls before it, so no two operations interleave. */
@@ -77,11 +82,13 @@ function createSession(storage: KeyValueStorage): RepositorySession {
       const months = (await storage.getAllKeys()).flatMap((key) => parseMonthKey(key)?.month ?? []);
       return [...new Set(months)].sort();
     },
-    async quarantineKey(key, suffix) {
+    async quarantineInvalidValue(key, suffix) {
       const text = await storage.getItem(key);
-      if (text !== null) await storage.setItem(`${QUARANTINE_PREFIX}${key}/${suffix}`, text);
-      await storage.removeItem(key);
+      if (text === null || isDecodable(key, text)) return false;
+      await storage.setItem(`${QUARANTINE_PREFIX}${key}/${suffix}`, text);
+      return true;
     },
+    removeKey: (key) => storage.removeItem(key),
   };
 }
 
@@ -113,17 +120,18 @@ export function createRepository(storage: KeyValueStorage): Repository {
     });
   }
 
-  function enqueueCommit(commit: () => Promise<void>): Promise<void> {
-    return enqueueOperation(() => {
-      isJournalEmpty = false;
-      return commit();
-    });
-  }
-
   return {
     runSession: (operation) => enqueueOperation(() => operation(session)),
     replaceRecords: (snapshot, onProgress) =>
-      enqueueCommit(() => commitReplacement(storage, listSnapshotEntries(snapshot), onProgress)),
-    deleteAll: () => enqueueCommit(() => commitDeletion(storage)),
+      enqueueOperation(() => {
+        isJournalEmpty = false;
+        return commitReplacement(storage, listSnapshotEntries(snapshot), onProgress);
+      }),
+    // The journal is not replayed first, so deleting works even when a restore cannot finish.
+    deleteAll: () =>
+      runExclusive(() => {
+        isJournalEmpty = false;
+        return commitDeletion(storage);
+      }),
   };
 }

@@ -24,3 +24,8 @@ export function parseMonthKey(key: string): { collection: CollectionName; month:
   const collection = COLLECTION_NAMES.find((name) => name === prefix);
   return collection && month ? { collection, month } : null;
 }
+
+/** Whether `key` holds records that a backup contains and a restore replaces. */
+export function isRecordKey(key: string): boolean {
+  return key === PROFILE_KEY || key === CYCLES_KEY || parseMonthKey(key) !== null;
+}

@@ -7,9 +7,9 @@ export function deleteAllData(): AppThunk {
     try {
       await repository.deleteAll();
     } finally {
-      dispatch(runtimeChanged({ healthAccess: null, syncResult: null, offeredPeriodStarts: [] }));
       // A launch without a profile also removes the reminder, exported files and the watch's data.
       await dispatch(launchApp());
+      dispatch(runtimeChanged({ healthAccess: null, syncResult: null, offeredPeriodStarts: [] }));
     }
   };
 }

@@ -1,6 +1,9 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
 import { CYCLES_KEY } from '@/db/storage';
 import { importPeriods, isSamePeriod, type ImportedPeriod } from '@/domain/cycle-edits';
 import { addDays, type IsoDate } from '@/domain/dates';
+import type { AppServices } from '@/services/app-services';
 
 import { limitHealthCall, PERIOD_HISTORY_DAYS, readOtherAppStarts } from './health-reads';
 import { runtimeChanged } from './runtime-slice';
@@ -12,6 +15,9 @@ import {
 } from './selectors';
 import type { AppThunk, RootState } from './types';
 import { updateDeviceSettings, updateDocument, writeRecords } from './write-records';
+
+/** One queue per store, because each change of the history and each sync starts an export. */
+const exportQueues = new WeakMap<AppServices, LimitFunction>();
 
 function toImportedPeriod(startDate: IsoDate): ImportedPeriod {
   return { startDate, periodEndDate: null, isExcluded: false };
@@ -43,13 +49,13 @@ function findExportStep(state: RootState): { date: IsoDate; isRemoval: boolean }
   return newCycle ? { date: newCycle.startDate, isRemoval: false } : null;
 }
 
-/** Makes this app's records in the health store match the logged period starts. */
-export function exportPeriodStarts(): AppThunk {
+function runExportSteps(): AppThunk {
   return async (dispatch, getState, services) => {
     if (!findExportStep(getState())) return;
     const { healthStore } = services;
-    const otherAppStarts =
-      (await readOtherAppStarts(services, selectCurrentDate(getState()))) ?? [];
+    const otherAppStarts = await readOtherAppStarts(services, selectCurrentDate(getState()));
+    // Without the list a write could duplicate another app's start. The next sync retries.
+    if (!otherAppStarts) return;
 
     // Each step reads the state anew, because the user can edit or turn sync off meanwhile.
     for (let step = findExportStep(getState()); step; step = findExportStep(getState())) {
@@ -60,6 +66,15 @@ export function exportPeriodStarts(): AppThunk {
       }
       await dispatch(markExported(date, !isRemoval));
     }
+  };
+}
+
+/** Makes this app's records in the health store match the logged period starts. */
+export function exportPeriodStarts(): AppThunk {
+  return (dispatch, _getState, services) => {
+    const runExclusive = exportQueues.get(services) ?? pLimit(1);
+    exportQueues.set(services, runExclusive);
+    return runExclusive(() => dispatch(runExportSteps()));
   };
 }
 

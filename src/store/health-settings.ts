@@ -5,7 +5,11 @@ import type { HealthAccessResult } from '@/services/health-store';
 import { syncHealth } from './health-sync';
 import { runLogged } from './run-logged';
 import { runtimeChanged } from './runtime-slice';
-import { selectCurrentDate, selectDeviceSettings } from './selectors';
+import {
+  selectAreDeviceSettingsLoaded,
+  selectCurrentDate,
+  selectDeviceSettings,
+} from './selectors';
 import type { AppThunk } from './types';
 import { updateDeviceSettings, updateDocument, writeRecords } from './write-records';
 
@@ -24,8 +28,10 @@ export function requestHealthAccess(): AppThunk<HealthAccessResult> {
 }
 
 export function applyBackgroundRefresh(): AppThunk {
-  return (_dispatch, getState, { backgroundRefresh }) =>
-    backgroundRefresh.setEnabled(selectDeviceSettings(getState()).isHealthSyncEnabled);
+  return async (_dispatch, getState, { backgroundRefresh }) => {
+    if (!selectAreDeviceSettingsLoaded(getState())) return;
+    await backgroundRefresh.setEnabled(selectDeviceSettings(getState()).isHealthSyncEnabled);
+  };
 }
 
 /** Sync stays off unless access is granted. It resolves before the first sync finishes. */

@@ -71,15 +71,23 @@ async function updateCalibration(
 function syncSamples(): AppThunk {
   return async (dispatch, getState, services) => {
     const currentDate = selectCurrentDate(getState());
+    const syncNumber = getState().runtime.startedSyncNumber + 1;
+    dispatch(runtimeChanged({ startedSyncNumber: syncNumber }));
+    // A slow read must not overwrite the samples of a sync that started after it.
+    const isSuperseded = (): boolean => getState().runtime.savedSyncNumber > syncNumber;
+
     const { samples, failedKinds } = await readSamples(services, currentDate);
     const now = toTimestamp(services.clock.getTimeMs());
 
     async function storeSamples(writer: RecordWriter): Promise<void> {
+      if (isSuperseded()) return;
       // The user may have turned sync off, or deleted all data, during the read.
       if (!(await writer.session.readDocument('device'))?.isHealthSyncEnabled) return;
-      for (const [month, records] of Object.entries(partitionByMonth(samples))) {
+      // The newest month comes first, so an unreadable older one does not block today's samples.
+      for (const [month, records] of Object.entries(partitionByMonth(samples)).reverse()) {
         await writer.updateMonth('samples', month, (stored) => ({ ...stored, ...records }));
       }
+      if (samples.length > 0) dispatch(runtimeChanged({ savedSyncNumber: syncNumber }));
       await updateCalibration(writer, samples, currentDate, now);
       if (failedKinds.length < READING_KINDS.length) {
         await writer.updateDocument('device', (device) => ({ ...device, lastSyncAt: now }));
@@ -91,8 +99,10 @@ function syncSamples(): AppThunk {
       await dispatch(writeRecords(storeSamples));
       isSaved = true;
     } finally {
-      const dayCount = new Set(samples.map((sample) => sample.date)).size;
-      dispatch(runtimeChanged({ syncResult: { dayCount, failedKinds, isSaved } }));
+      if (selectDeviceSettings(getState()).isHealthSyncEnabled && !isSuperseded()) {
+        const dayCount = new Set(samples.map((sample) => sample.date)).size;
+        dispatch(runtimeChanged({ syncResult: { dayCount, failedKinds, isSaved } }));
+      }
     }
   };
 }

@@ -1,8 +1,17 @@
+import { dequal } from 'dequal';
+
 import type { ProgressListener } from '@/db/journal';
+import { readCollection } from '@/db/read-records';
 import { importPeriods } from '@/domain/cycle-edits';
 import { listMonths } from '@/domain/dates';
-import { createPhoneEdit, isDayLogEmpty, mergeDayLog } from '@/domain/day-logs';
-import type { RecordSnapshot } from '@/domain/models';
+import {
+  createPhoneEdit,
+  DAY_LOG_FIELD_NAMES,
+  EMPTY_DAY_LOG_FIELDS,
+  isDayLogEmpty,
+  mergeDayLog,
+} from '@/domain/day-logs';
+import type { DayLogFields, RecordSnapshot } from '@/domain/models';
 import { partitionByMonth } from '@/domain/monthly-records';
 import {
   createFailure,
@@ -49,14 +58,20 @@ export function previewImport(): AppThunk<ImportPreview | null> {
 
     const dateSpan = getDateSpan(file);
     const months = dateSpan ? listMonths(dateSpan) : [];
-    const storedLogs = await repository.runSession((session) =>
-      Promise.all(
-        months.map(async (month) => [month, await session.readMonth('dayLogs', month)] as const),
-      ),
+    const { value: storedLogs } = await repository.runSession((session) =>
+      readCollection(session, 'dayLogs', months),
     );
-    const plan = planImport(file, selectHistory(getState()), Object.fromEntries(storedLogs));
+    const plan = planImport(file, selectHistory(getState()), storedLogs);
     return { kind: 'merge', file, plan };
   };
+}
+
+/** An empty field gets no timestamp, which would reject a watch check-in that is still queued. */
+function omitEmptyFields(fields: DayLogFields): Partial<DayLogFields> {
+  const names = DAY_LOG_FIELD_NAMES.filter(
+    (name) => !dequal(fields[name], EMPTY_DAY_LOG_FIELDS[name]),
+  );
+  return Object.fromEntries(names.map((name) => [name, fields[name]]));
 }
 
 /** Only adds, so an interruption loses nothing and a repeat completes the import. */
@@ -77,7 +92,8 @@ export function mergeImport(
             for (const { date, fields } of Object.values(importedDays)) {
               const log = stored[date];
               if (log && !isDayLogEmpty(log)) continue;
-              logs[date] = mergeDayLog(log, createPhoneEdit(log, date, fields, clock.getTimeMs()));
+              const edit = createPhoneEdit(log, date, omitEmptyFields(fields), clock.getTimeMs());
+              logs[date] = mergeDayLog(log, edit);
             }
             return logs;
           });

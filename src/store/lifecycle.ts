@@ -26,9 +26,8 @@ export function refreshCurrentDate(): AppThunk {
     const currentDate = toLocalDate(clock.getTimeMs(), clock.getTimeZone());
     if (currentDate === selectCurrentDate(getState())) return;
     dispatch(runtimeChanged({ currentDate }));
-    if (selectLaunchStatus(getState()) === 'ready') {
-      await dispatch(runLogged(loadMonths(listRecentMonths(currentDate))));
-    }
+    // This queues behind a load in progress, which chose its months for the previous date.
+    await dispatch(runLogged(loadMonths(listRecentMonths(currentDate))));
   };
 }
 
@@ -79,7 +78,8 @@ function refreshRecords(): AppThunk {
 export function resumeApp(): AppThunk {
   return async (dispatch) => {
     await dispatch(refreshRecords());
-    await dispatch(reconcileDevice());
+    // The summary is sent again in case the previous attempt failed.
+    await Promise.all([dispatch(reconcileDevice()), dispatch(runLogged(publishSummary()))]);
   };
 }
 

@@ -1,7 +1,7 @@
 import { NewerSchemaError } from '@/db/errors';
 import { readCollections, readDocuments } from '@/db/read-records';
 import type { RepositorySession } from '@/db/repository';
-import { DEVICE_KEY } from '@/db/storage';
+import { DEVICE_KEY, parseMonthKey } from '@/db/storage';
 import { addMonths, getMonth, type IsoDate, type IsoMonth } from '@/domain/dates';
 import { DEFAULT_DEVICE_SETTINGS, EMPTY_HISTORY, FALLBACK_PROFILE } from '@/domain/defaults';
 
@@ -12,8 +12,13 @@ import {
   type LaunchStatus,
   type RecordsState,
 } from './records-slice';
-import { selectCurrentDate, selectLoadedMonths } from './selectors';
-import type { AppThunk } from './types';
+import {
+  selectCurrentDate,
+  selectLaunchStatus,
+  selectLoadedMonths,
+  selectUnreadableKeys,
+} from './selectors';
+import type { AppThunk, RootState } from './types';
 
 const LAUNCH_MONTH_COUNT = 12;
 
@@ -22,6 +27,16 @@ export function listRecentMonths(currentDate: IsoDate): IsoMonth[] {
   return Array.from({ length: LAUNCH_MONTH_COUNT }, (_, age) =>
     addMonths(getMonth(currentDate), -age),
   );
+}
+
+/** A reload keeps the months that a screen loaded, and retries those with an unreadable key. */
+function listMonthsToLoad(state: RootState): IsoMonth[] {
+  const months = [
+    ...listRecentMonths(selectCurrentDate(state)),
+    ...selectLoadedMonths(state),
+    ...selectUnreadableKeys(state).flatMap((key) => parseMonthKey(key)?.month ?? []),
+  ];
+  return [...new Set(months)];
 }
 
 async function readRecordsState(
@@ -54,7 +69,7 @@ export function loadRecords(): AppThunk {
   return async (dispatch, getState, { repository, logError }) => {
     try {
       await repository.runSession(async (session) => {
-        const months = listRecentMonths(selectCurrentDate(getState()));
+        const months = listMonthsToLoad(getState());
         dispatch(recordsLoaded(await readRecordsState(session, months)));
       });
     } catch (error) {
@@ -65,10 +80,11 @@ export function loadRecords(): AppThunk {
   };
 }
 
-/** Loads those of `months` that are not in memory yet. */
+/** Loads those of `months` that are not in memory yet. It does nothing until the app is ready. */
 export function loadMonths(months: readonly IsoMonth[]): AppThunk {
   return async (dispatch, getState, { repository }) => {
     await repository.runSession(async (session) => {
+      if (selectLaunchStatus(getState()) !== 'ready') return;
       const loadedMonths = selectLoadedMonths(getState());
       const missingMonths = months.filter((month) => !loadedMonths.includes(month));
       if (missingMonths.length === 0) return;

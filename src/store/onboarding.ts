@@ -23,7 +23,9 @@ export function completeOnboarding(
     if (isHealthSyncEnabled && (await dispatch(requestHealthAccess())) !== 'granted') return;
     await repository.runSession(async (session) => {
       if (await session.readDocument('profile')) return;
-      const history = (await session.readDocument('history')) ?? EMPTY_HISTORY;
+      const stored = await session.readDocument('history');
+      // A single stored start is the answer of an interrupted onboarding, which this one replaces.
+      const history = stored && stored.cycles.length > 1 ? stored : EMPTY_HISTORY;
       const device = (await session.readDocument('device')) ?? DEFAULT_DEVICE_SETTINGS;
       const currentDate = selectCurrentDate(getState());
 

@@ -27,6 +27,8 @@ export interface RecordChanges {
   collections?: Partial<Collections>;
   loadedMonths?: IsoMonth[];
   unreadableKeys?: string[];
+  /** Keys that were unreadable and have since been read. */
+  recoveredKeys?: string[];
 }
 
 // The profile is a placeholder until `status` is `ready`, so selectors need no null check.
@@ -51,6 +53,9 @@ export const recordsSlice = createSlice({
         Object.assign(state.collections[name], payload.collections?.[name]);
       }
       state.loadedMonths.push(...(payload.loadedMonths ?? []));
+      for (const key of payload.recoveredKeys ?? []) {
+        state.unreadableKeys = state.unreadableKeys.filter((other) => other !== key);
+      }
       for (const key of payload.unreadableKeys ?? []) {
         if (!state.unreadableKeys.includes(key)) state.unreadableKeys.push(key);
       }

@@ -1,7 +1,7 @@
 import type { TimeOfDay } from '@/domain/dates';
 
 import { runtimeChanged } from './runtime-slice';
-import { selectDeviceSettings, selectProfile } from './selectors';
+import { selectAreDeviceSettingsLoaded, selectDeviceSettings, selectProfile } from './selectors';
 import type { AppThunk } from './types';
 import { updateDeviceSettings, updateProfile } from './write-records';
 
@@ -10,6 +10,7 @@ export function applyReminder(): AppThunk {
   return async (dispatch, getState, { reminders }) => {
     const notificationPermission = await reminders.getPermission();
     dispatch(runtimeChanged({ notificationPermission }));
+    if (!selectAreDeviceSettingsLoaded(getState())) return;
     if (
       selectDeviceSettings(getState()).isReminderEnabled &&
       notificationPermission === 'granted'

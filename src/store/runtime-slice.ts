@@ -25,6 +25,10 @@ export interface RuntimeState {
   /** The answer to the latest access request in this run. */
   healthAccess: HealthAccessResult | null;
   syncResult: SyncResult | null;
+  /** Syncs are numbered from 1 in the order in which they start. */
+  startedSyncNumber: number;
+  /** The latest sync that stored samples. */
+  savedSyncNumber: number;
   /** Period starts in the health store that the user has yet to accept or decline. */
   offeredPeriodStarts: IsoDate[];
 }
@@ -37,6 +41,8 @@ const initialState: RuntimeState = {
   isAuthenticated: false,
   healthAccess: null,
   syncResult: null,
+  startedSyncNumber: 0,
+  savedSyncNumber: 0,
   offeredPeriodStarts: [],
 };
 

@@ -2,6 +2,7 @@ import { createSelector, createSelectorCreator, lruMemoize } from '@reduxjs/tool
 import { dequal } from 'dequal';
 
 import type { Collections } from '@/db/read-records';
+import { DEVICE_KEY } from '@/db/storage';
 import type { IsoDate, IsoMonth } from '@/domain/dates';
 import { describeDay } from '@/domain/day-summary';
 import { computeForecast } from '@/domain/forecast';
@@ -34,6 +35,13 @@ export const selectLoadedMonths = (state: RootState): IsoMonth[] => state.record
 export const selectUnreadableKeys = (state: RootState): string[] => state.records.unreadableKeys;
 export const selectCurrentDate = (state: RootState): IsoDate => state.runtime.currentDate;
 export const selectRegion = (state: RootState): RegionSettings => state.runtime.region;
+
+/** False while defaults stand in for device settings that could not be read. */
+export function selectAreDeviceSettingsLoaded(state: RootState): boolean {
+  const status = selectLaunchStatus(state);
+  const isLoaded = status === 'ready' || status === 'onboarding';
+  return isLoaded && !selectUnreadableKeys(state).includes(DEVICE_KEY);
+}
 
 export const selectTrackerData = createSelector(
   [selectProfile, selectHistory, selectDayLogs, selectSamples, selectCurrentDate],

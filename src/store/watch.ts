@@ -22,17 +22,23 @@ export const selectWeekSummary = createViewSelector(
 
 /** Sends the next seven days to the watch and saves them. */
 export function publishSummary(): AppThunk {
-  return (dispatch, getState, { clock, watchLink }) =>
+  return async (dispatch, getState, { clock, watchLink }) => {
+    const isReady = (): boolean => selectLaunchStatus(getState()) === 'ready';
+    if (!isReady()) return;
     // Sending inside the write queue keeps a summary from reaching the watch after delete-all.
-    dispatch(
+    await dispatch(
       writeRecords(async ({ session }) => {
+        // A load that ran earlier in the queue may have failed, which leaves placeholder records.
+        if (!isReady()) return;
         const summary = selectWeekSummary(getState());
-        await Promise.all([
-          watchLink.sendSummary(summary.watchSummary),
-          session.writeSummary({ ...summary, computedAt: toTimestamp(clock.getTimeMs()) }),
-        ]);
+        try {
+          await watchLink.sendSummary(summary.watchSummary);
+        } finally {
+          await session.writeSummary({ ...summary, computedAt: toTimestamp(clock.getTimeMs()) });
+        }
       }),
     );
+  };
 }
 
 /** The entry leaves the inbox once it is saved, or at once when it is invalid. */

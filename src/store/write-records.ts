@@ -1,8 +1,9 @@
 import { dequal } from 'dequal';
 
-import type { DocumentName, Documents } from '@/db/codec';
+import { DOCUMENT_KEYS, type DocumentName, type Documents } from '@/db/codec';
 import { UnreadableKeyError } from '@/db/errors';
 import type { RepositorySession } from '@/db/repository';
+import { getMonthKey, PROFILE_KEY } from '@/db/storage';
 import type { IsoMonth } from '@/domain/dates';
 import { DEFAULT_DEVICE_SETTINGS, EMPTY_HISTORY } from '@/domain/defaults';
 import type { CollectionName, CollectionRecords, DeviceSettings, Profile } from '@/domain/models';
@@ -36,6 +37,15 @@ function createWriter(
   changes: RecordChanges,
 ): RecordWriter {
   const defaults: Documents = { profile, history: EMPTY_HISTORY, device: DEFAULT_DEVICE_SETTINGS };
+
+  function markRecovered(key: string): void {
+    // In any other status the state lacks the stored values, and only a new load supplies them.
+    if (state.status === 'ready' && state.unreadableKeys.includes(key)) {
+      changes.recoveredKeys = [...(changes.recoveredKeys ?? []), key];
+    }
+  }
+
+  markRecovered(PROFILE_KEY);
   return {
     session,
     profile,
@@ -47,6 +57,7 @@ function createWriter(
       if (!dequal(value, changes.documents?.[name] ?? state[name])) {
         changes.documents = { ...changes.documents, [name]: value };
       }
+      markRecovered(DOCUMENT_KEYS[name]);
     },
 
     async updateMonth(name, month, update) {
@@ -58,6 +69,7 @@ function createWriter(
         const months = { ...changes.collections?.[name], [month]: records };
         changes.collections = { ...changes.collections, [name]: months };
       }
+      markRecovered(getMonthKey(name, month));
     },
   };
 }
