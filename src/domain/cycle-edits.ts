@@ -1,5 +1,5 @@
 import { findCycleIndex, getCycleDay } from './cycles';
-import { countDaysBetween, type IsoDate } from './dates';
+import { countDaysBetween, getMarginRange, isInRange, type IsoDate } from './dates';
 import type { Cycle, CycleHistory } from './models';
 
 /** Two starts at most this many days apart are the same period. */
@@ -63,7 +63,8 @@ function replaceCycles(history: CycleHistory, cycles: Cycle[]): CycleHistory {
 
 /** The cycles that a period start on `date` replaces. `date` must not be in the future. */
 export function findMovedCycles(history: CycleHistory, date: IsoDate): Cycle[] {
-  return history.cycles.filter((cycle) => isSamePeriod(cycle.startDate, date));
+  const range = getMarginRange(date, SAME_PERIOD_DAYS);
+  return history.cycles.filter((cycle) => isInRange(cycle.startDate, range));
 }
 
 /** A pause that a period start ended follows that start, so the cycle does not overlap it. */

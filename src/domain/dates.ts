@@ -64,6 +64,11 @@ export function getTrailingRange(endDate: IsoDate, dayCount: number): DateRange 
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
+/** The dates at most `marginDays` from `date`. */
+export function getMarginRange(date: IsoDate, marginDays: number): DateRange {
+  return { startDate: addDays(date, -marginDays), endDate: addDays(date, marginDays) };
+}
+
 /** The ISO weekday: 1 is Monday and 7 is Sunday. */
 export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay() || 7;

@@ -1,9 +1,9 @@
 import { mean } from 'simple-statistics';
 
 import { listCompletedCycles, type CompletedCycle } from './cycles';
-import { addDays, isInRange, type DateRange, type IsoDate } from './dates';
+import { getMarginRange, addDays, isInRange, type DateRange, type IsoDate } from './dates';
 import type { CycleDefaults, CycleHistory } from './models';
-import { estimateCycleLength, getMarginRange } from './prediction';
+import { estimateCycleLength } from './prediction';
 
 export const RECORD_CYCLE_COUNT = 12;
 

@@ -7,7 +7,7 @@ import {
   listCompletedCycles,
   MAX_CYCLE_LENGTH,
 } from './cycles';
-import { addDays, countDaysBetween, type DateRange, type IsoDate } from './dates';
+import { addDays, countDaysBetween, getMarginRange, type DateRange, type IsoDate } from './dates';
 import type { Confidence, CycleDefaults, CycleHistory } from './models';
 
 export const PREDICTION_CYCLE_COUNT = 6;
@@ -71,10 +71,6 @@ export function estimateCycleLength(
     isIrregular,
     cycleCount: lengths.length,
   };
-}
-
-export function getMarginRange(date: IsoDate, marginDays: number): DateRange {
-  return { startDate: addDays(date, -marginDays), endDate: addDays(date, marginDays) };
 }
 
 function getConfidence(estimate: LengthEstimate, status: Prediction['status']): Confidence {
