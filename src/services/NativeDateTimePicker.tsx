@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { MIN_DATE, toEpochMs, toLocalDate, toLocalTime } from '@/domain/dates';
@@ -13,31 +13,76 @@ import { getDeviceRegion } from './region';
 const TIME_REFERENCE_DATE = '2020-01-15';
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
-/** Inline on iOS and a dialog on Android. */
-export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, label, value, minDate = MIN_DATE, maxDate, onChange, onClose } = props;
-  const timeZone = systemClock.getTimeZone();
-  const toInstant = (date: string, time: string): Date => new Date(toEpochMs(date, time, timeZone));
-  const isDate = mode === 'date';
+interface PickerInstants {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
 
-  function handleValueChange(_event: unknown, instant: Date): void {
-    if (Platform.OS === 'android') onClose();
-    onChange((isDate ? toLocalDate : toLocalTime)(instant.getTime(), timeZone));
-  }
+function toInstant(date: string, time: string): Date {
+  return new Date(toEpochMs(date, time, systemClock.getTimeZone()));
+}
 
+function toInstants({
+  mode,
+  value,
+  minDate = MIN_DATE,
+  maxDate,
+}: DateTimePickerProps): PickerInstants {
+  if (mode === 'time') return { value: toInstant(TIME_REFERENCE_DATE, value) };
+  return {
+    value: toInstant(value, '12:00'),
+    minimumDate: toInstant(minDate, '00:00'),
+    maximumDate: maxDate ? toInstant(maxDate, '23:59') : undefined,
+  };
+}
+
+function formatInstant(mode: DateTimePickerProps['mode'], instant: Date): string {
+  const format = mode === 'date' ? toLocalDate : toLocalTime;
+  return format(instant.getTime(), systemClock.getTimeZone());
+}
+
+function InlinePicker(props: DateTimePickerProps): ReactElement {
+  const { mode, label, onChange } = props;
   return (
     <DateTimePicker
+      {...toInstants(props)}
       mode={mode}
       accessibilityLabel={label}
-      display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
-      value={isDate ? toInstant(value, '12:00') : toInstant(TIME_REFERENCE_DATE, value)}
-      minimumDate={isDate ? toInstant(minDate, '00:00') : undefined}
-      maximumDate={maxDate ? toInstant(maxDate, '23:59') : undefined}
-      is24Hour={getDeviceRegion().uses24HourClock}
+      display={IOS_DISPLAYS[mode]}
       themeVariant="dark"
       accentColor={colors.accent}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onValueChange={(_event, instant) => onChange(formatInstant(mode, instant))}
     />
   );
+}
+
+/** The library's component resets the open dialog whenever a callback prop changes, so this opens it once. */
+function DialogPicker(props: DateTimePickerProps): null {
+  const { mode, onChange, onClose } = props;
+  const getInstants = useEffectEvent(() => toInstants(props));
+  const closeDialog = useEffectEvent(() => onClose());
+  const confirmValue = useEffectEvent((instant: Date) => {
+    onClose();
+    onChange(formatInstant(mode, instant));
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getInstants(),
+      mode,
+      is24Hour: getDeviceRegion().uses24HourClock,
+      onValueChange: (_event, instant) => confirmValue(instant),
+      onDismiss: () => closeDialog(),
+      onError: () => closeDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+/** Inline on iOS and a dialog on Android. */
+export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />;
 }

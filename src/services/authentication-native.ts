@@ -12,15 +12,15 @@ export const nativeAuthentication: Authentication = {
   authenticateUser: async () =>
     (await authenticateAsync({ promptMessage: 'Unlock Tidemark' })).success,
 
-  setAppSwitcherHidden(isHidden) {
+  async setAppSwitcherHidden(isHidden) {
     if (Platform.OS === 'ios') {
       return isHidden
         ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
+    // The library skips a repeated prevent call, although a recreated activity has lost the flag.
+    await ScreenCapture.allowScreenCaptureAsync();
     // Android blanks the preview only for a secure window, which also blocks screenshots.
-    return isHidden
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
   },
 };

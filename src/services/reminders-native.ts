@@ -1,5 +1,8 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
+
+import type { TimeOfDay } from '@/domain/dates';
 
 import type { NotificationPermission, Reminders } from './reminders';
 
@@ -8,11 +11,16 @@ const REMINDER_ID = 'daily-reminder';
 // A lock screen shows this text to anyone, so it names no health topic.
 const REMINDER_CONTENT = { title: 'Tidemark', body: 'Have a minute for today?' };
 
+// Each update makes two native calls, so a cancellation could otherwise overtake a schedule.
+const updateQueue = pLimit(1);
+
 function toPermission(
   response: Notifications.NotificationPermissionsStatus,
 ): NotificationPermission {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'undetermined' : 'denied';
+  if (response.status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  // On Android 13, `granted` stays true while the app's notifications are disabled. Only the system
+  // settings can change that.
+  return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 // Android 13 shows its permission prompt only once a channel exists. iOS ignores the call.
@@ -23,32 +31,37 @@ async function createChannel(): Promise<void> {
   });
 }
 
+async function scheduleReminder(time: TimeOfDay): Promise<void> {
+  await createChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: REMINDER_ID,
+    content: REMINDER_CONTENT,
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DAILY,
+      hour: Number(time.slice(0, 2)),
+      minute: Number(time.slice(3)),
+      channelId: REMINDER_ID,
+    },
+  });
+}
+
+async function cancelReminders(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
 export const nativeReminders: Reminders = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     await createChannel();
-    return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    const permission = toPermission(await Notifications.requestPermissionsAsync());
+    return permission === 'granted' ? 'granted' : 'denied';
   },
 
-  async scheduleDaily(time) {
-    await createChannel();
-    await Notifications.scheduleNotificationAsync({
-      identifier: REMINDER_ID,
-      content: REMINDER_CONTENT,
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DAILY,
-        hour: Number(time.slice(0, 2)),
-        minute: Number(time.slice(3)),
-        channelId: REMINDER_ID,
-      },
-    });
-  },
+  scheduleDaily: (time) => updateQueue(scheduleReminder, time),
 
-  async cancelAll() {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    await Notifications.dismissAllNotificationsAsync();
-  },
+  cancelAll: () => updateQueue(cancelReminders),
 
   subscribeToTaps(listener) {
     function handleTap(): void {
