@@ -96,5 +96,6 @@ export const CYCLE_SCENARIOS: Record<string, Scenario> = {
     };
   },
   'left-out-cycles': createCycleScenario(11, [28, 29, 27, 28, 96, 12, 35, 28]),
+  'two-years': (currentDate) => ({ records: generateYears(2, currentDate) }),
   'ten-years': (currentDate) => ({ records: generateYears(10, currentDate) }),
 };

@@ -32,12 +32,9 @@ export const selectPatternOverview = createViewSelector([selectPatterns], (patte
   const metrics = METRICS.filter((metric) => patterns.metrics[metric].dayCount > 0);
   return {
     cycleCount: patterns.cycleCount,
-    hasSymptoms: patterns.symptoms.length > 0,
-    /** The metrics that have a value, those with a pattern first. */
-    metrics: [
-      ...metrics.filter(isEstablished),
-      ...metrics.filter((metric) => !isEstablished(metric)),
-    ],
+    isEmpty: metrics.length === 0 && patterns.symptoms.length === 0,
+    establishedMetrics: metrics.filter(isEstablished),
+    otherMetrics: metrics.filter((metric) => !isEstablished(metric)),
   };
 });
 

@@ -56,8 +56,8 @@ const INSIGHTS_TAB_SHOTS: Shot[] = [
   { name: 'insights-cycles-paused', scenario: 'paused', expectedText: 'overlaps a pause' },
   { name: 'insights-cycles-left-out', scenario: 'left-out-cycles', expectedText: 'Left out' },
   {
-    name: 'insights-cycles-ten-years',
-    scenario: 'ten-years',
+    name: 'insights-cycles-earlier',
+    scenario: 'two-years',
     steps: [openCycles, pressControl('Show earlier cycles')],
     expectedText: /Oct 2025/,
   },

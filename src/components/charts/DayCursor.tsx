@@ -17,7 +17,7 @@ interface DayCursorProps {
 export function DayCursor({ x, y }: DayCursorProps): ReactElement {
   return (
     <View style={[styles.cursor, { left: x - POINT_SIZE / 2 }]}>
-      <View style={styles.rule} />
+      <View style={[styles.rule, { height: y ?? PLOT_HEIGHT }]} />
       {y !== null && <View style={[styles.point, { top: y - POINT_SIZE / 2 }]} />}
     </View>
   );
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  rule: { width: 1, height: PLOT_HEIGHT, backgroundColor: colors.inputBorder },
+  rule: { width: 1, backgroundColor: colors.inputBorder },
   point: {
     position: 'absolute',
     width: POINT_SIZE,

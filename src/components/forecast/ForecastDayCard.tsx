@@ -33,7 +33,7 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
   const confidence = CONFIDENCE_LABELS[score.confidence];
   const energy = `Energy ${score.energy}`;
   const recovery = `Recovery need ${score.recoveryNeed}`;
-  const [firstNote, ...otherNotes] = notes.map(describeNote);
+  const noteTexts = (isExpanded ? notes : notes.slice(0, 1)).map(describeNote);
   const label = [
     title,
     `rating ${score.rating}`,
@@ -42,7 +42,7 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
     recovery,
     confidence,
     isQuietMode && 'Quiet Mode',
-    firstNote,
+    ...noteTexts,
   ]
     .filter(Boolean)
     .join(', ');
@@ -80,19 +80,14 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
               <Pill text="Quiet Mode" color="calm" icon="moon" />
             </View>
           )}
-          {firstNote && (
-            <View style={styles.badge}>
-              <PatternNoteLine text={firstNote} />
-            </View>
-          )}
+          {noteTexts.map((text) => (
+            <PatternNoteLine key={text} text={text} />
+          ))}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
-          {otherNotes.map((note) => (
-            <PatternNoteLine key={note} text={note} />
-          ))}
           <RadarChart values={score} />
           <Pill text={`${PHASE_LABELS[position.phase]} phase`} color={position.phase} />
         </View>

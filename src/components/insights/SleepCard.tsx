@@ -24,6 +24,8 @@ const STAGES = [
   { key: 'rem', label: 'REM', color: 'sleepRem' },
   { key: 'other', label: 'Other', color: 'sleepOther' },
 ] as const;
+// For a watch that reports no stages.
+const TOTAL_ONLY = [{ key: 'total', label: 'Asleep', color: 'sleepDeep' }] as const;
 
 export function SleepCard(): ReactElement {
   const nights = useAppSelector(selectSleepChart);
@@ -44,9 +46,11 @@ export function SleepCard(): ReactElement {
   const maxMinutes = Math.max(MIN_AXIS_MINUTES, ...totals);
   const scales = createDayScales(width, [0, maxMinutes]);
   const meanMinutes = totals.reduce((sum, total) => sum + total) / totals.length;
+  const hasStages = nights.some((night) => night && night.other < night.total);
+  const layers = hasStages ? STAGES : TOTAL_ONLY;
 
-  function renderStages(index: number): ReactElement {
-    const entries = STAGES.map(({ key, label, color }) => {
+  function renderLegend(index: number): ReactElement {
+    const entries = layers.map(({ key, label, color }) => {
       const minutes = nights[index]?.[key] ?? null;
       return {
         color,
@@ -67,11 +71,11 @@ export function SleepCard(): ReactElement {
       formatSpokenValue={formatSpokenDuration}
       scales={scales}
       ticks={TICKS.filter((tick) => tick.value <= maxMinutes)}
-      renderFooter={renderStages}
+      renderFooter={renderLegend}
     >
       <StackedBarMarks
-        stacks={nights.map((night) => night && STAGES.map(({ key }) => night[key] ?? 0))}
-        layerColors={STAGES.map((stage) => stage.color)}
+        stacks={nights.map((night) => night && layers.map(({ key }) => night[key] ?? 0))}
+        layerColors={layers.map((layer) => layer.color)}
         scales={scales}
       />
     </ChartCard>

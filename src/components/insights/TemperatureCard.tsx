@@ -3,7 +3,7 @@ import { Line } from 'react-native-svg';
 
 import { createDayScales, getDomain, listTickValues } from '@/components/charts/day-scales';
 import { LineMarks } from '@/components/charts/LineMarks';
-import { formatSigned, TEMPERATURE_SYMBOLS } from '@/components/format-values';
+import { formatDeviation, TEMPERATURE_SYMBOLS } from '@/components/format-values';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { convertDeviation } from '@/domain/biometrics';
 import { useCardContentWidth } from '@/hooks/use-card-content-width';
@@ -16,9 +16,7 @@ import { colors } from '@/theme';
 import { CalibrationCard } from './CalibrationCard';
 import { ChartCard } from './ChartCard';
 
-const MIN_SPAN_DEGREES = 0.6;
-
-const formatDegrees = (degrees: number): string => formatSigned(degrees, 1);
+const MIN_SPAN_C = 0.6;
 
 export function TemperatureCard(): ReactElement {
   const deviationsC = useAppSelector(selectTemperatureChart);
@@ -30,10 +28,7 @@ export function TemperatureCard(): ReactElement {
   const width = useCardContentWidth();
   if (calibrationDayCount !== null) return <CalibrationCard dayCount={calibrationDayCount} />;
 
-  const values = deviationsC.map((deviationC) =>
-    deviationC === null ? null : convertDeviation(deviationC, temperatureUnit),
-  );
-  const readings = values.filter((value) => value !== null);
+  const readings = deviationsC.filter((value) => value !== null);
   if (readings.length === 0) {
     return (
       <InfoCard
@@ -49,19 +44,26 @@ export function TemperatureCard(): ReactElement {
     );
   }
 
-  const domain = getDomain([...readings, 0], MIN_SPAN_DEGREES);
+  const domain = getDomain([...readings, 0], MIN_SPAN_C);
   const scales = createDayScales(width, domain);
+  const formatDegrees = (deviationC: number): string =>
+    formatDeviation(deviationC, temperatureUnit);
+  // The plot is in °C, and the ticks are round values in the device's unit.
+  const degreesPerC = convertDeviation(1, temperatureUnit);
+  const ticks = listTickValues([domain[0] * degreesPerC, domain[1] * degreesPerC])
+    .map((degrees) => degrees / degreesPerC)
+    .map((value) => ({ value, label: formatDegrees(value) }));
   const unit = TEMPERATURE_SYMBOLS[temperatureUnit];
   return (
     <ChartCard
       title="Wrist temperature"
       subtitle="Change from your baseline"
-      values={values}
+      values={deviationsC}
       unit={unit}
       formatValue={formatDegrees}
       formatSpokenValue={(value) => `${formatDegrees(value)} ${unit}`}
       scales={scales}
-      ticks={listTickValues(domain).map((value) => ({ value, label: formatDegrees(value) }))}
+      ticks={ticks}
     >
       <Line
         x1={0}
@@ -71,7 +73,7 @@ export function TemperatureCard(): ReactElement {
         stroke={colors.inputBorder}
         strokeDasharray="3 4"
       />
-      <LineMarks values={values} scales={scales} />
+      <LineMarks values={deviationsC} scales={scales} />
     </ChartCard>
   );
 }

@@ -16,6 +16,6 @@ export function PatternNoteLine({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 6 },
+  line: { flexDirection: 'row', gap: 6, marginTop: 6 },
   text: { flex: 1 },
 });

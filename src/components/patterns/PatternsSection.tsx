@@ -20,13 +20,14 @@ import { SymptomPatternsCard } from './SymptomPatternsCard';
 
 export function PatternsSection(): ReactElement {
   const isLoaded = useLoadedPatterns();
-  const { cycleCount, metrics, hasSymptoms } = useAppSelector(selectPatternOverview);
+  const { cycleCount, isEmpty, establishedMetrics, otherMetrics } =
+    useAppSelector(selectPatternOverview);
   const hasCycles = useAppSelector((state) => selectHistory(state).cycles.length > 0);
   const currentDate = useAppSelector(selectCurrentDate);
   if (!hasCycles) return <NoEstimateCard />;
   if (!isLoaded) return <ActivityIndicator color={colors.accent} aria-label="Loading patterns" />;
 
-  if (metrics.length === 0 && !hasSymptoms) {
+  if (isEmpty) {
     return (
       <Card>
         <EmptyState
@@ -45,10 +46,13 @@ export function PatternsSection(): ReactElement {
         title="Your patterns"
         subtitle={`From your last ${cycleCount === 1 ? 'cycle' : `${cycleCount} cycles`}, leaving out unusual days`}
       />
-      {metrics.map((metric) => (
+      {establishedMetrics.map((metric) => (
         <MetricPatternCard key={metric} metric={metric} />
       ))}
       <SymptomPatternsCard />
+      {otherMetrics.map((metric) => (
+        <MetricPatternCard key={metric} metric={metric} />
+      ))}
       <AppText variant="small" color="muted">
         {`A pattern is named only when it repeats in at least ${MIN_PATTERN_CYCLES} cycles and stands clear of your everyday ups and downs. A cycle counts once it has ended with ${MIN_VALUES_PER_CYCLE} or more logged days, spread over different phases.`}
       </AppText>
