@@ -1,3 +1,4 @@
+import { listMonths } from '@/domain/dates';
 import { toReadings } from '@dev/fakes/sample-readings';
 import { buildDayLog, buildHrvBaseline, buildSample, CURRENT_DATE } from '@test/builders';
 import { rejectCalls } from '@test/faults/faulty-storage';
@@ -36,10 +37,8 @@ describe('launchApp', () => {
   it('reads the last 12 months only', async () => {
     const getItem = jest.spyOn(services.storage, 'getItem');
     await launchStore(services);
-    const months = [
-      ...new Set(getItem.mock.calls.flatMap(([key]) => key.split('/')[1] ?? [])),
-    ].sort();
-    expect([months.length, months[0], months.at(-1)]).toEqual([12, '2026-02', '2027-01']);
+    const months = new Set(getItem.mock.calls.flatMap(([key]) => key.split('/')[1] ?? []));
+    expect(months).toEqual(new Set(listMonths({ startDate: '2026-02-01', endDate: CURRENT_DATE })));
   });
 
   it('refuses a newer schema version and changes no key', async () => {

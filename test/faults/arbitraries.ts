@@ -33,19 +33,15 @@ const daysAgo = fc.constantFrom(0, 0, 0, 1, 3, 14, 400);
 const scale = fc.integer({ min: 1, max: 5 });
 const notes = fc.constantFrom('Tired', 'Long run');
 
-function createCommand<Type extends Command['type']>(
+function createCommand<Type extends string, Values extends object>(
   type: Type,
   weight: number,
-  model: {
-    [Key in Exclude<keyof Extract<Command, { type: Type }>, 'type'>]: fc.Arbitrary<
-      Extract<Command, { type: Type }>[Key]
-    >;
-  },
-): fc.WeightedArbitrary<Command> {
-  return { weight, arbitrary: fc.record(model).map((values) => ({ type, ...values }) as Command) };
+  model: { [Key in keyof Values]: fc.Arbitrary<Values[Key]> },
+): fc.WeightedArbitrary<Values & { type: Type }> {
+  return { weight, arbitrary: fc.record<Values>(model).map((values) => ({ ...values, type })) };
 }
 
-const commands = fc.oneof(
+const commands: fc.Arbitrary<Command> = fc.oneof(
   createCommand('save', 5, {
     daysAgo,
     fields: fc.record({ notes, energy: scale, mood: scale }, { requiredKeys: ['notes'] }),
