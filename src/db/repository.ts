@@ -69,10 +69,22 @@ function createSession(storage: KeyValueStorage): RepositorySession {
     }
   }
 
+  // The cycle history grows with every period, so a value is not validated again after its write.
+  const writtenDocuments = new Map<DocumentName, { text: string; value: unknown }>();
+
   return {
-    readDocument: (name) => readKey(DOCUMENT_KEYS[name], (text) => decodeDocument(name, text)),
-    writeDocument: async (name, value) =>
-      storage.setItem(DOCUMENT_KEYS[name], encodeDocument(name, value)),
+    readDocument: (name) =>
+      readKey(DOCUMENT_KEYS[name], (text) => {
+        const written = writtenDocuments.get(name);
+        return written?.text === text
+          ? (written.value as Documents[typeof name])
+          : decodeDocument(name, text);
+      }),
+    async writeDocument(name, value) {
+      const text = encodeDocument(name, value);
+      await storage.setItem(DOCUMENT_KEYS[name], text);
+      writtenDocuments.set(name, { text, value });
+    },
     readMonth: async (name, month) =>
       (await readKey(getMonthKey(name, month), (text) => decodeMonth(name, text))) ?? {},
     writeMonth: async (name, month, records) =>
