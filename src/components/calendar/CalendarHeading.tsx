@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { PageHeading } from '@/components/ui/PageHeading';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { isCalendarMonth } from '@/domain/calendar';
 import { addMonths, type IsoMonth } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectCurrentDate } from '@/store/selectors';
 
@@ -13,9 +13,6 @@ export interface MonthControlProps {
   month: IsoMonth;
   onMonthChange: (month: IsoMonth) => void;
 }
-
-// Below this width a long month name wraps, and the grid would jump between months.
-const MIN_LONG_TITLE_WIDTH = 375;
 
 const STEPS = [
   { offset: -1, label: 'Previous month', icon: 'chevron-back' },
@@ -25,8 +22,8 @@ const STEPS = [
 export function CalendarHeading({ month, onMonthChange }: MonthControlProps): ReactElement {
   const currentDate = useAppSelector(selectCurrentDate);
   const { formatDate } = useDateFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const titleStyle = width / fontScale < MIN_LONG_TITLE_WIDTH ? 'monthYearShort' : 'monthYear';
+  // A long month name would wrap, and the grid would jump between months.
+  const titleStyle = useIsNarrow() ? 'monthYearShort' : 'monthYear';
 
   const buttons = STEPS.map(({ offset, label, icon }) => (
     <RoundButton

@@ -29,7 +29,7 @@ export const dayMarkStyles = StyleSheet.create({
   anomaly: {
     width: 6,
     height: 6,
-    backgroundColor: colors.follicular,
+    backgroundColor: colors.text,
     transform: [{ rotate: '45deg' }],
   },
   predicted: { backgroundColor: applyOpacity('menstrual', 0.2) },

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ScoredDay } from '@/domain/forecast';
 import type { PatternNote } from '@/domain/patterns';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { space } from '@/theme';
 
 interface ForecastDayCardProps {
@@ -26,6 +27,7 @@ interface ForecastDayCardProps {
 export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardProps): ReactElement {
   const { date, position, score, isQuietMode } = day;
   const { formatDate } = useDateFormatter();
+  const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const title = isToday ? 'Today' : formatDate(date, 'short');
@@ -61,13 +63,13 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="small" color={position.phase}>{`Day ${position.cycleDay}`}</AppText>
           </View>
-          <View style={styles.line}>
+          <View style={!isNarrow && styles.line}>
             <AppText variant="small">{dimension}</AppText>
             <AppText variant="small" color="muted">
               {confidence}
             </AppText>
           </View>
-          <View style={styles.line}>
+          <View style={!isNarrow && styles.line}>
             <AppText variant="small" color="muted">
               {energy}
             </AppText>
