@@ -20,10 +20,9 @@ const store = createAppStore(devServices);
 function DevApp(): ReactElement {
   use(sessionReady);
   return (
-    <>
-      <App services={devServices} store={store} />
+    <App services={devServices} store={store}>
       {parameters.get('panel') !== 'hidden' && <DevPanel store={store} />}
-    </>
+    </App>
   );
 }
 

@@ -1,14 +1,19 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders, type AppDependencies } from '@/components/shell/AppProviders';
 
 const routes = require.context('./app');
 
-export function App(dependencies: AppDependencies): ReactElement {
+/** `children` render above the routes. */
+export function App({
+  children,
+  ...dependencies
+}: PropsWithChildren<AppDependencies>): ReactElement {
   return (
     <AppProviders {...dependencies}>
       <ExpoRoot context={routes} />
+      {children}
     </AppProviders>
   );
 }

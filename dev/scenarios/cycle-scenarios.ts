@@ -96,6 +96,11 @@ export const CYCLE_SCENARIOS: Record<string, Scenario> = {
     };
   },
   'left-out-cycles': createCycleScenario(11, [28, 29, 27, 28, 96, 12, 35, 28]),
-  'two-years': (currentDate) => ({ records: generateYears(2, currentDate) }),
-  'ten-years': (currentDate) => ({ records: generateYears(10, currentDate) }),
+  // Samples and action logs cover one year, so that the records fit a browser's 5 MB of storage.
+  'ten-years': (currentDate) => {
+    const records = generateYears(10, currentDate);
+    const isRecent = ({ date }: { date: IsoDate }): boolean => date > addDays(currentDate, -365);
+    const samples = records.samples.filter(isRecent);
+    return { records: { ...records, samples, actionLogs: records.actionLogs.filter(isRecent) } };
+  },
 };

@@ -57,7 +57,7 @@ const INSIGHTS_TAB_SHOTS: Shot[] = [
   { name: 'insights-cycles-left-out', scenario: 'left-out-cycles', expectedText: 'Left out' },
   {
     name: 'insights-cycles-earlier',
-    scenario: 'two-years',
+    scenario: 'ten-years',
     steps: [openCycles, pressControl('Show earlier cycles')],
     expectedText: /Oct 2025/,
   },

@@ -3,6 +3,7 @@ import { pressControl, type Shot } from '../shot';
 const EXPECTED_TEXT_BY_SCENARIO = {
   'first-cycle': 'Phase-only estimate',
   watch: 'Your strengths today',
+  'ten-years': 'Your strengths today',
   quiet: 'Quiet Mode is on',
   period: 'Menstrual',
   irregular: 'Low confidence',
