@@ -9,8 +9,8 @@ import {
   buildSnapshot,
 } from '@test/builders';
 import { createFaultyStorage } from '@test/faults/faulty-storage';
-import { flushPromises } from '@test/faults/test-store';
 import { createInMemoryStorage } from '@test/in-memory-storage';
+import { flushPromises } from '@test/test-store';
 
 import { NewerSchemaError, UnreadableKeyError } from './errors';
 import { readSnapshot } from './read-records';

@@ -1,7 +1,7 @@
-import { launchStore, readStoredRecords } from '@test/faults/test-store';
 import dump from '@test/fixtures/storage-v1.json';
 import { createInMemoryStorage } from '@test/in-memory-storage';
 import { createTestServices } from '@test/test-services';
+import { launchStore, readStoredRecords } from '@test/test-store';
 
 // The fixture is what version 1 stored. Every later version must open it, so it is never edited.
 const MORNING = '2026-12-05T09:00:00.000Z';

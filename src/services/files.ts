@@ -13,7 +13,7 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** Resolves when the share sheet closes. The file does not stay on the device. */
+  /** Resolves when the share sheet closes. The file is then deleted, on Android after a delay. */
   shareFile(file: OutgoingFile): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;

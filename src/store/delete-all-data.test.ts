@@ -5,7 +5,7 @@ import {
   flushPromises,
   launchStore,
   suspendNextCall,
-} from '@test/faults/test-store';
+} from '@test/test-store';
 
 import { saveDayEntry } from './day-entries';
 import { deleteAllData } from './delete-all-data';

@@ -1,5 +1,5 @@
 import { buildDayLog } from '@test/builders';
-import { createSeededServices, launchStore } from '@test/faults/test-store';
+import { createSeededServices, launchStore } from '@test/test-store';
 
 import { exportBackup, exportCsv } from './export-data';
 import { selectDeviceSettings, selectUnreadableKeys } from './selectors';

@@ -4,7 +4,7 @@ import {
   flushPromises,
   launchStore,
   suspendNextCall,
-} from '@test/faults/test-store';
+} from '@test/test-store';
 
 import { deleteDayEntry, saveDayEntry } from './day-entries';
 import { answerHistoryOffer } from './health-periods';

@@ -8,7 +8,7 @@ import {
   launchStore,
   readStoredRecords,
   suspendNextCall,
-} from '@test/faults/test-store';
+} from '@test/test-store';
 
 import { createAppStore } from './create-store';
 import { deleteAllData } from './delete-all-data';

@@ -7,7 +7,7 @@ import {
   flushPromises,
   launchStore,
   readStoredRecords,
-} from '@test/faults/test-store';
+} from '@test/test-store';
 
 import { mergeImport, previewImport } from './import-data';
 import { receiveWatchMessages } from './watch';

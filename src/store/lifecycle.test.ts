@@ -2,13 +2,13 @@ import { listMonths } from '@/domain/dates';
 import { toReadings } from '@dev/fakes/sample-readings';
 import { buildDayLog, buildHrvBaseline, buildSample, CURRENT_DATE } from '@test/builders';
 import { rejectCalls } from '@test/faults/faulty-storage';
+import { createTestServices } from '@test/test-services';
 import {
   createSeededServices,
   flushPromises,
   launchStore,
   suspendNextCall,
-} from '@test/faults/test-store';
-import { createTestServices } from '@test/test-services';
+} from '@test/test-store';
 
 import { createAppStore } from './create-store';
 import { saveDayEntry } from './day-entries';

@@ -1,6 +1,6 @@
 import { buildDayLog, CURRENT_DATE } from '@test/builders';
 import { rejectCalls } from '@test/faults/faulty-storage';
-import { createSeededServices, launchStore, readStoredRecords } from '@test/faults/test-store';
+import { createSeededServices, launchStore, readStoredRecords } from '@test/test-store';
 
 import { selectIsLocked } from './app-lock';
 import { saveDayEntry } from './day-entries';

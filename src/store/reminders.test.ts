@@ -1,5 +1,5 @@
 import { rejectCalls } from '@test/faults/faulty-storage';
-import { createSeededServices, launchStore } from '@test/faults/test-store';
+import { createSeededServices, launchStore } from '@test/test-store';
 
 import { resumeApp } from './lifecycle';
 import { setReminderEnabled, setReminderTime } from './reminders';

@@ -15,8 +15,8 @@ import {
 } from '@test/builders';
 import { buildPickedFile } from '@test/fake-files';
 import { rejectCalls } from '@test/faults/faulty-storage';
-import { createSeededServices, launchStore, readStoredRecords } from '@test/faults/test-store';
 import { createTestServices } from '@test/test-services';
+import { createSeededServices, launchStore, readStoredRecords } from '@test/test-store';
 
 import { exportBackup } from './export-data';
 import { previewImport, restoreBackup } from './import-data';

@@ -5,7 +5,7 @@ import {
   flushPromises,
   launchStore,
   readStoredRecords,
-} from '@test/faults/test-store';
+} from '@test/test-store';
 
 import { deleteDayEntry, saveDayEntry } from './day-entries';
 import { selectLogDay } from './day-selectors';

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { dequal } from 'dequal';
 
 import { launchApp, resumeApp } from '@/store/lifecycle';
+import { flushPromises } from '@test/test-store';
 
 import type { Command, Step } from './arbitraries';
 import { prepareOperation, setHrvReading } from './commands';
@@ -22,7 +23,6 @@ import {
   type Model,
 } from './model';
 import { createSimulatedPhone, startProcess, type SimulatedPhone } from './simulated-phone';
-import { flushPromises } from './test-store';
 
 /** The commands that are possible without a profile. Any other is replaced by onboarding. */
 const ONBOARDING_COMMANDS: Command['type'][] = ['restore', 'relaunch', 'moveClock'];
