@@ -1,4 +1,3 @@
-import { createRepository, type Repository } from '@/db/repository';
 import type { KeyValueStorage } from '@/db/storage';
 
 export interface InMemoryStorage extends KeyValueStorage {
@@ -20,8 +19,4 @@ export function createInMemoryStorage(values = new Map<string, string>()): InMem
       for (const key of keys) values.delete(key);
     },
   };
-}
-
-export function createInMemoryRepository(): Repository {
-  return createRepository(createInMemoryStorage());
 }

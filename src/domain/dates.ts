@@ -106,6 +106,10 @@ export function toTimestamp(epochMs: number): IsoTimestamp {
   return new Date(epochMs).toISOString();
 }
 
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return DateTime.fromMillis(0, { zone: timeZone }).isValid;
+}
+
 export function toLocalDate(epochMs: number, timeZone: string): IsoDate {
   const { offset } = DateTime.fromMillis(epochMs, { zone: timeZone });
   return toTimestamp(epochMs + offset * 60_000).slice(0, 10);

@@ -1,5 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
+import { isSupportedTimeZone } from '@/domain/dates';
+
 export interface Clock {
   /** Epoch milliseconds. */
   getTimeMs(): number;
@@ -9,5 +11,10 @@ export interface Clock {
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
-  getTimeZone: () => getCalendars()[0].timeZone ?? 'system',
+  // Hermes keeps the `system` zone from launch, even after travel, so the zone's name is preferred.
+  // Its Intl rejects some valid names.
+  getTimeZone() {
+    const [{ timeZone }] = getCalendars();
+    return timeZone && isSupportedTimeZone(timeZone) ? timeZone : 'system';
+  },
 };
