@@ -11,7 +11,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AppLock } from '@/components/shell/AppLock';
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectLaunchStatus } from '@/store/selectors';
+import { selectLaunchStatus, selectUnreadableKeys } from '@/store/selectors';
 import { colors } from '@/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -28,6 +28,8 @@ const SLIDE_UP = { animation: 'slide_from_bottom', gestureDirection: 'vertical' 
 export default function RootLayout(): ReactElement | null {
   useAppLifecycle();
   const status = useAppSelector(selectLaunchStatus);
+  const hasUnreadableData = useAppSelector((state) => selectUnreadableKeys(state).length > 0);
+  const needsRecovery = hasUnreadableData || (status !== 'ready' && status !== 'onboarding');
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const canRender = status !== 'loading' && (areFontsLoaded || fontError !== null);
 
@@ -37,6 +39,7 @@ export default function RootLayout(): ReactElement | null {
 
   if (!canRender) return null;
   // When a guard closes the current screen, the router opens the first one that is available.
+  // A singular screen opens once, also when its button gets a double tap.
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
@@ -44,18 +47,20 @@ export default function RootLayout(): ReactElement | null {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={status === 'ready'}>
             <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-            <Stack.Screen name="log/[date]" options={SLIDE_UP} />
-            <Stack.Screen name="breathing" options={SLIDE_UP} />
-            <Stack.Screen name="best-day" options={SLIDE_UP} />
-            <Stack.Screen name="actions" />
-            <Stack.Screen name="scores" />
-            <Stack.Screen name="disclaimer" />
+            <Stack.Screen name="log/[date]" options={SLIDE_UP} dangerouslySingular />
+            <Stack.Screen name="breathing" options={SLIDE_UP} dangerouslySingular />
+            <Stack.Screen name="best-day" options={SLIDE_UP} dangerouslySingular />
+            <Stack.Screen name="actions" dangerouslySingular />
+            <Stack.Screen name="scores" dangerouslySingular />
+            <Stack.Screen name="disclaimer" dangerouslySingular />
           </Stack.Protected>
           <Stack.Protected guard={status === 'onboarding'}>
             <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
           </Stack.Protected>
-          <Stack.Screen name="recovery" />
-          <Stack.Screen name="privacy" />
+          <Stack.Protected guard={needsRecovery}>
+            <Stack.Screen name="recovery" dangerouslySingular />
+          </Stack.Protected>
+          <Stack.Screen name="privacy" dangerouslySingular />
         </Stack>
       </AppLock>
     </ThemeProvider>

@@ -1,14 +1,13 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { UnreadableDataScreen } from '@/components/data/UnreadableDataScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackPage } from '@/components/ui/StackPage';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useAppSelector } from '@/hooks/use-store';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import { launchApp } from '@/store/lifecycle';
-import { selectLaunchStatus, selectUnreadableKeys } from '@/store/selectors';
+import { selectLaunchStatus } from '@/store/selectors';
 
 const BLOCKED_MESSAGES = {
   newerSchema: {
@@ -24,18 +23,12 @@ const BLOCKED_MESSAGES = {
   },
 } as const;
 
-export default function RecoveryScreen(): ReactElement | null {
+/** The root layout's guard closes this screen once all data is readable. */
+export default function RecoveryScreen(): ReactElement {
   const status = useAppSelector(selectLaunchStatus);
-  const isBlocked = status === 'newerSchema' || status === 'storageUnavailable';
-  const isRecovered = useAppSelector(selectUnreadableKeys).length === 0 && !isBlocked;
   const { runThunk, isPending } = useThunkRunner();
 
-  const goBack = useEffectEvent(useGoBack());
-  useEffect(() => {
-    if (isRecovered) goBack();
-  }, [isRecovered]);
-
-  if (isBlocked) {
+  if (status === 'newerSchema' || status === 'storageUnavailable') {
     return (
       <StackPage
         footer={
@@ -46,5 +39,5 @@ export default function RecoveryScreen(): ReactElement | null {
       </StackPage>
     );
   }
-  return isRecovered ? null : <UnreadableDataScreen />;
+  return <UnreadableDataScreen />;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -12,11 +13,12 @@ export interface SessionTimer {
 }
 
 /**
- * Starts on mount, updates once a second, and pauses when the app leaves the foreground. Elapsed
+ * Starts on mount, updates once a second, and pauses when the screen goes out of view. Elapsed
  * time is read from the clock, so a late tick does not delay the next one.
  */
 export function useSessionTimer(): SessionTimer {
   const { clock } = useServices();
+  const navigation = useNavigation();
   const [elapsedMs, setElapsedMs] = useState(0);
   // The clock time at which elapsed time was 0. Null while paused.
   const [originMs, setOriginMs] = useState<number | null>(() => clock.getTimeMs());
@@ -37,16 +39,20 @@ export function useSessionTimer(): SessionTimer {
     }
     scheduleTick();
 
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') return;
+    function pauseTimer(): void {
       setElapsedMs(readElapsedMs());
       setOriginMs(null);
+    }
+    const removeBlurListener = navigation.addListener('blur', pauseTimer);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') pauseTimer();
     });
     return () => {
       clearTimeout(timer);
+      removeBlurListener();
       subscription.remove();
     };
-  }, [clock, originMs]);
+  }, [clock, navigation, originMs]);
 
   return {
     elapsedMs,

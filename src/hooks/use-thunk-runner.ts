@@ -6,15 +6,15 @@ import { useServices } from './use-services';
 import { useAppDispatch } from './use-store';
 
 export interface ThunkRunner {
-  /** A call made while another is pending is ignored. */
+  /** A call made while another is pending is ignored, unless `allowsOverlap` is set. */
   runThunk: <Result>(thunk: AppThunk<Result>, onSuccess?: (result: Result) => void) => void;
   isPending: boolean;
   /** The latest call's failure, or null. */
   error: unknown;
 }
 
-/** Runs a thunk for a user action, one at a time, and keeps its failure for display. */
-export function useThunkRunner(): ThunkRunner {
+/** Runs a thunk for a user action, and keeps its failure for display. */
+export function useThunkRunner({ allowsOverlap = false } = {}): ThunkRunner {
   const dispatch = useAppDispatch();
   const { logError } = useServices();
   const [state, setState] = useState({ isPending: false, error: null as unknown });
@@ -27,7 +27,7 @@ export function useThunkRunner(): ThunkRunner {
   }
 
   const runThunk: ThunkRunner['runThunk'] = (thunk, onSuccess) => {
-    if (isPendingRef.current) return;
+    if (isPendingRef.current && !allowsOverlap) return;
     isPendingRef.current = true;
     setState({ isPending: true, error: null });
     dispatch(thunk).then(

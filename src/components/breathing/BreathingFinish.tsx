@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { formatCount } from '@/components/format-values';
@@ -23,9 +23,11 @@ interface BreathingFinishProps {
 /** Saves the completed session when it appears. */
 export function BreathingFinish({ startedAtMs, cycleCount }: BreathingFinishProps): ReactElement {
   const weekSessionCount = useAppSelector(selectWeekSessionCount);
-  const { runThunk, isPending, error } = useThunkRunner();
+  const { runThunk, error } = useThunkRunner();
+  const [isSaved, setIsSaved] = useState(false);
   const goBack = useGoBack();
-  const saveSession = (): void => runThunk(saveCompletedSession(startedAtMs, cycleCount));
+  const saveSession = (): void =>
+    runThunk(saveCompletedSession(startedAtMs, cycleCount), () => setIsSaved(true));
 
   const finishSession = useEffectEvent(() => {
     void notificationAsync(NotificationFeedbackType.Success);
@@ -47,9 +49,9 @@ export function BreathingFinish({ startedAtMs, cycleCount }: BreathingFinishProp
         <Icon name="checkmark" color="calm" size={64} />
       </BreathingCircle>
       <AppText variant="section" align="center">
-        {isPending || error !== null
-          ? formatCount(cycleCount, 'cycle')
-          : `${formatCount(weekSessionCount, 'session')} this week`}
+        {isSaved
+          ? `${formatCount(weekSessionCount, 'session')} this week`
+          : formatCount(cycleCount, 'cycle')}
       </AppText>
     </BreathingPage>
   );

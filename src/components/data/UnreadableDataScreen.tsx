@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { SettingsCard } from '@/components/settings/SettingsCard';
 import { CloseButton } from '@/components/ui/CloseButton';
@@ -19,6 +19,7 @@ import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
 import { ImportRow } from './ImportRow';
 import { QuarantineRow } from './QuarantineRow';
+import { RowMessage } from './RowMessage';
 
 const COLLECTION_LABELS: Record<CollectionName, string> = {
   dayLogs: 'Day logs',
@@ -36,6 +37,7 @@ export function UnreadableDataScreen(): ReactElement {
   const canClose = useAppSelector(selectLaunchStatus) === 'ready';
   const { formatDate } = useDateFormatter();
   const { runThunk, isPending } = useThunkRunner();
+  const [hasRetried, setHasRetried] = useState(false);
 
   function describeKey(key: string): string {
     const monthKey = parseMonthKey(key);
@@ -70,12 +72,20 @@ export function UnreadableDataScreen(): ReactElement {
         />
       </SettingsCard>
       <SettingsCard title="Then choose how to go on">
-        <ListRow
-          label="Try reading it again"
-          icon="refresh"
-          isBusy={isPending}
-          onPress={() => runThunk(launchApp())}
-        />
+        <>
+          <ListRow
+            label="Try reading it again"
+            icon="refresh"
+            isBusy={isPending}
+            onPress={() => runThunk(launchApp(), () => setHasRetried(true))}
+          />
+          {hasRetried && !isPending && (
+            <RowMessage
+              tone="error"
+              text="It still can't be read. Restore a backup, or carry on without it."
+            />
+          )}
+        </>
         <ImportRow label="Restore a backup" detail="Replaces what is on this phone." />
         <QuarantineRow />
         <DeleteAllRow />

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { dequal } from 'dequal';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -18,10 +18,10 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppSelector } from '@/hooks/use-store';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
-import { deleteDayEntry, saveDayEntry } from '@/store/day-entries';
+import { saveDayEntry } from '@/store/day-entries';
 import { selectCustomSymptoms, selectLogDay } from '@/store/day-selectors';
-import type { AppThunk } from '@/store/types';
 
+import { DeleteDayButton } from './DeleteDayButton';
 import { FutureDayCard } from './FutureDayCard';
 import { createLogDaySchema, getChangedFields, type LogDayValues } from './log-day-form';
 import { LogDayHeading } from './LogDayHeading';
@@ -29,6 +29,7 @@ import { NotesCard } from './NotesCard';
 import { PeriodCard } from './PeriodCard';
 import { ScaleField } from './ScaleField';
 import { SymptomsCard } from './SymptomsCard';
+import { UnreadableMonthCard } from './UnreadableMonthCard';
 
 export function LogDayForm({ date }: { date: IsoDate }): ReactElement {
   const { entry, periodContext, position, isFromWatch, isFuture } = useAppSelector((state) =>
@@ -36,7 +37,8 @@ export function LogDayForm({ date }: { date: IsoDate }): ReactElement {
   );
   const knownSymptoms = [...DEFAULT_SYMPTOMS, ...useAppSelector(selectCustomSymptoms)];
   const { runThunk, isPending, error } = useThunkRunner();
-  const [step, setStep] = useState<'editing' | 'confirmingDelete' | 'finished'>('editing');
+  const [isFinished, setIsFinished] = useState(false);
+  const isFocused = useIsFocused();
 
   // A check-in from the watch updates `entry`, and reaches every field that she has not changed.
   const { control, handleSubmit } = useForm<LogDayValues>({
@@ -46,17 +48,17 @@ export function LogDayForm({ date }: { date: IsoDate }): ReactElement {
     mode: 'onChange',
   });
   const { isDirty, errors } = useFormState({ control });
-  const discardGuard = useDiscardGuard(isDirty && step !== 'finished');
+  const discardGuard = useDiscardGuard(isDirty && !isFinished);
 
-  // Leaving from an effect lets the discard guard see the finished step first.
+  // Leaving from an effect lets the discard guard see `isFinished` first.
   const goBack = useEffectEvent(useGoBack());
   useEffect(() => {
-    if (step === 'finished') goBack();
-  }, [step]);
+    if (isFinished && isFocused) goBack();
+  }, [isFinished, isFocused]);
 
-  const submitThunk = (thunk: AppThunk): void => runThunk(thunk, () => setStep('finished'));
+  const finishEditing = (): void => setIsFinished(true);
   const saveChanges = handleSubmit((values) =>
-    submitThunk(saveDayEntry(date, getChangedFields(values, entry, knownSymptoms))),
+    runThunk(saveDayEntry(date, getChangedFields(values, entry, knownSymptoms)), finishEditing),
   );
 
   const footer = (
@@ -79,6 +81,7 @@ export function LogDayForm({ date }: { date: IsoDate }): ReactElement {
         <FutureDayCard control={control} />
       ) : (
         <>
+          <UnreadableMonthCard date={date} />
           {isFromWatch && <Pill text="From your watch" icon="watch-outline" />}
           <PeriodCard
             control={control}
@@ -93,26 +96,13 @@ export function LogDayForm({ date }: { date: IsoDate }): ReactElement {
           </Card>
           <NotesCard control={control} />
           {!dequal(entry, EMPTY_DAY_ENTRY) && (
-            <Button
-              label="Delete this day"
-              variant="plainDanger"
-              onPress={() => setStep('confirmingDelete')}
+            <DeleteDayButton
+              date={date}
+              isPeriodStart={entry.isPeriodStart}
+              onDeleted={finishEditing}
             />
           )}
         </>
-      )}
-      {step === 'confirmingDelete' && (
-        <ConfirmSheet
-          title="Delete this day?"
-          message={`Everything you logged for it is removed${entry.isPeriodStart ? ', including its period start' : ''}.`}
-          confirmLabel="Delete"
-          isDestructive
-          isBusy={isPending}
-          onConfirm={() => submitThunk(deleteDayEntry(date))}
-          onCancel={() => setStep('editing')}
-        >
-          <SaveErrorNotice error={error} message="We couldn't delete this day, so try again." />
-        </ConfirmSheet>
       )}
       {discardGuard.isConfirming && (
         <DiscardSheet

@@ -17,6 +17,9 @@ export function SymptomsCard({ control, knownSymptoms }: SymptomsCardProps): Rea
   const { field: symptoms } = useController({ control, name: 'symptoms' });
   const { field: newSymptom, fieldState } = useController({ control, name: 'newSymptom' });
   const [isTyping, setIsTyping] = useState(false);
+  // A typed symptom keeps its chip when it is unchecked.
+  const [typedSymptoms, setTypedSymptoms] = useState<string[]>([]);
+  const offeredSymptoms = [...new Set([...knownSymptoms, ...typedSymptoms, ...symptoms.value])];
 
   function toggleSymptom(symptom: string): void {
     const others = symptoms.value.filter((selected) => selected !== symptom);
@@ -25,7 +28,9 @@ export function SymptomsCard({ control, knownSymptoms }: SymptomsCardProps): Rea
 
   function addTypedSymptom(): void {
     if (fieldState.invalid) return;
-    symptoms.onChange(addSymptom(symptoms.value, newSymptom.value, knownSymptoms));
+    const checkedSymptoms = addSymptom(symptoms.value, newSymptom.value, offeredSymptoms);
+    symptoms.onChange(checkedSymptoms);
+    setTypedSymptoms([...typedSymptoms, ...checkedSymptoms]);
     newSymptom.onChange('');
     setIsTyping(false);
   }
@@ -33,7 +38,7 @@ export function SymptomsCard({ control, knownSymptoms }: SymptomsCardProps): Rea
   return (
     <Card title="Symptoms">
       <ChoiceGroup>
-        {[...new Set([...knownSymptoms, ...symptoms.value])].map((symptom) => (
+        {offeredSymptoms.map((symptom) => (
           <Choice
             key={symptom}
             role="checkbox"

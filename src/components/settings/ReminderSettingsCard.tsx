@@ -19,7 +19,8 @@ export function ReminderSettingsCard(): ReactElement {
     useAppSelector((state) => selectDeviceSettings(state).isReminderEnabled) &&
     permission === 'granted';
   const notifyTime = useAppSelector((state) => selectProfile(state).notifyTime);
-  const { runThunk, error } = useThunkRunner();
+  // The time wheel can report a value while the previous one is still being saved.
+  const { runThunk, error } = useThunkRunner({ allowsOverlap: true });
 
   return (
     <>

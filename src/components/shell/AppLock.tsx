@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,11 @@ import { useAppLock } from '@/hooks/use-app-lock';
 function TopLayer({ children }: PropsWithChildren): ReactElement {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => BackHandler.exitApp()}
+    >
       {children}
     </Modal>
   );
