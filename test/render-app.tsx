@@ -1,8 +1,10 @@
+import { router, type Href } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, TextInput, type AppStateStatus } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { readSnapshot } from '@/db/read-records';
+import { toEpochMs, type IsoDate } from '@/domain/dates';
 import type { DeviceSettings, RecordSnapshot } from '@/domain/models';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
 import { createAppStore } from '@/store/create-store';
@@ -10,6 +12,8 @@ import { createAppStore } from '@/store/create-store';
 import { createTestServices, seedStorage, type TestServices } from './test-services';
 
 export { screen };
+
+const MS_PER_MINUTE = 60_000;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
@@ -28,9 +32,46 @@ export async function setAppState(state: AppStateStatus) {
   await advanceTime();
 }
 
+export async function leaveAndReturn() {
+  await setAppState('background');
+  await setAppState('active');
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
+}
+
+/** Both presses arrive before the first one has rendered. */
+export async function pressControlTwice(name: string | RegExp) {
+  const control = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime();
+}
+
+/** Opens `url` as a link does while the app runs. */
+export async function openLink(url: Href) {
+  await act(async () => router.navigate(url));
+  await advanceTime();
+}
+
+/** Goes back as the system's back gesture does. */
+export async function navigateBack() {
+  await act(async () => router.back());
+  await advanceTime();
+}
+
+export function getPathname() {
+  return (screen as ReturnType<typeof renderRouter>).getPathname();
+}
+
+/** Runs the clock through the midnight that starts `date`, with the app in the foreground. */
+export async function advanceToMidnight(date: IsoDate) {
+  jest.setSystemTime(toEpochMs(date, '00:00', 'UTC') - MS_PER_MINUTE);
+  await advanceTime(MS_PER_MINUTE);
 }
 
 export async function fillField(label: string, text: string) {
@@ -83,4 +124,11 @@ export async function renderApp({
 
   const readRecords = async () => (await services.repository.runSession(readSnapshot)).value;
   return { services, store, readRecords };
+}
+
+/** Ends the running app and launches it again on the same storage. */
+export async function relaunchApp(services: TestServices, url = '/') {
+  screen.unmount();
+  services.clock.timeMs = Date.now();
+  return renderApp({ services, url });
 }
