@@ -73,8 +73,9 @@ export async function loadScenario(scenarioName: string): Promise<void> {
   await repository.deleteAll();
   if (setup.records) await repository.replaceRecords(setup.records);
   await repository.runSession(async (records) => {
-    if (setup.device)
+    if (setup.device) {
       await records.writeDocument('device', { ...DEFAULT_DEVICE_SETTINGS, ...setup.device });
+    }
     await AsyncStorage.multiSet([
       ...Object.entries(setup.rawValues ?? {}),
       [SESSION_KEY, JSON.stringify(session)],

@@ -38,8 +38,9 @@ export function createFakeHealthStore(): FakeHealthStore {
     requestAccess: async () => store.state.accessResult,
     async readSamples(kind, fromMs, toMs) {
       const { readFailures, readings } = store.state;
-      if (readFailures[kind] === 'reject')
+      if (readFailures[kind] === 'reject') {
         throw new Error(`Fake health store rejected kind ${kind}`);
+      }
       if (readFailures[kind] === 'timeout') return new Promise(() => {});
       const matches = readings[kind].filter(
         ({ startMs, endMs }) => endMs >= fromMs && startMs < toMs,

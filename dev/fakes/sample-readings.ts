@@ -13,8 +13,9 @@ export function toReadings(samples: readonly BiometricSample[], timeZone: string
 
   for (const { id: sourceId, date, kind, value } of samples) {
     const wakeMs = toEpochMs(date, '07:00', timeZone);
-    if (kind === 'hrv_ms')
+    if (kind === 'hrv_ms') {
       readings.hrv.push({ sourceId, startMs: wakeMs, endMs: wakeMs, valueMs: value });
+    }
     if (kind === 'temp_c') {
       readings.temperature.push({
         sourceId,

@@ -11,7 +11,8 @@ export function launchBrowser(): Promise<Browser> {
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium was not found on PATH. Install it or set CHROMIUM_PATH.');
+  }
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 }

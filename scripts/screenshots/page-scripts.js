@@ -18,8 +18,9 @@ window.tidemarkScreenshots = {
     });
     for (const { element, fontSize, lineHeight, factor } of metrics) {
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      if (lineHeight !== 'normal')
+      if (lineHeight !== 'normal') {
         element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      }
     }
   },
 

@@ -24,8 +24,9 @@ export default function BreathingScreen(): ReactElement {
       />
     );
   }
-  if (session.isComplete)
+  if (session.isComplete) {
     return <BreathingFinish startedAtMs={session.startedAtMs} cycleCount={session.cycleCount} />;
+  }
   return (
     <BreathingGuide
       cycleCount={session.cycleCount}

@@ -127,8 +127,9 @@ describe.each(PHASES)('bundled templates in the %s phase', (phase) => {
   });
 
   it('picks three recovery actions in Quiet Mode', () => {
-    for (const date of listDatesFromToday(8))
+    for (const date of listDatesFromToday(8)) {
       expect(listCategories(date, true)).toEqual(['recovery', 'recovery', 'recovery']);
+    }
   });
 
   describe.each([false, true])('with isQuietMode %s', (isQuietMode) => {

@@ -47,8 +47,9 @@ export function getCompletedCycle(history: CycleHistory, index: number): Complet
   let exclusionReason: ExclusionReason | null = null;
   if (overlapsPause(history, cycle.startDate, endDate)) exclusionReason = 'pause';
   else if (cycle.isExcluded) exclusionReason = 'user';
-  else if (lengthDays < MIN_CYCLE_LENGTH || lengthDays > MAX_CYCLE_LENGTH)
+  else if (lengthDays < MIN_CYCLE_LENGTH || lengthDays > MAX_CYCLE_LENGTH) {
     exclusionReason = 'length';
+  }
 
   return { ...cycle, index, endDate, lengthDays, exclusionReason };
 }

@@ -32,8 +32,9 @@ export function useAppLock(): AppLockState {
   }
 
   const promptIfDue = useEffectEvent(() => {
-    if (isLocked && promptRef.current === 'due' && AppState.currentState === 'active')
+    if (isLocked && promptRef.current === 'due' && AppState.currentState === 'active') {
       requestUnlock();
+    }
   });
 
   useEffect(() => {

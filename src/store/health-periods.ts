@@ -105,8 +105,9 @@ export function answerHistoryOffer(isAccepted: boolean): AppThunk {
     const periods = getState().runtime.offeredPeriodStarts.map(toImportedPeriod);
     await dispatch(
       writeRecords(async (writer) => {
-        if (isAccepted)
+        if (isAccepted) {
           await writer.updateDocument('history', (history) => importPeriods(history, periods));
+        }
         await writer.updateDocument('device', (device) => ({
           ...device,
           isHistoryOfferAnswered: true,

@@ -91,8 +91,9 @@ function filterModels(phone: SimulatedPhone, models: Model[]): Model[] {
 /** Runs `steps` from a fresh install. It rejects at the first step that violates an invariant. */
 export async function runSequence(steps: readonly Step[]): Promise<void> {
   const phone = createSimulatedPhone();
-  for (let daysAgo = 1; daysAgo <= BASELINE_DAYS; daysAgo += 1)
+  for (let daysAgo = 1; daysAgo <= BASELINE_DAYS; daysAgo += 1) {
     setHrvReading(phone, daysAgo, 46 + daysAgo);
+  }
   await phone.process.store.dispatch(launchApp());
 
   let models = [createEmptyModel()];

@@ -44,7 +44,7 @@ describe('changing month', () => {
     expectMonth(monthName);
   });
 
-  it.failing('stays on the month when the system cancels the swipe', async () => {
+  it('stays on the month when the system cancels the swipe', async () => {
     await renderRoute('/calendar');
 
     await swipeGrid(-120, State.CANCELLED);

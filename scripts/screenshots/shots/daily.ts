@@ -82,6 +82,12 @@ export const DAILY_SHOTS: Shot[] = [
     steps: [pressControl('Delete this day')],
     expectedText: 'Delete this day?',
   },
+  {
+    name: 'log-unreadable',
+    scenario: 'corrupt-month',
+    steps: [pressControl('Log today')],
+    expectedText: 'Symptoms',
+  },
   { name: 'actions', scenario: 'regular', path: '/actions', expectedText: 'Mark done' },
   {
     name: 'actions-done-dismissed',

@@ -100,6 +100,12 @@ export const SETTINGS_SHOTS: Shot[] = [
     path: '/disclaimer',
     expectedText: 'Estimates can be wrong',
   },
+  {
+    name: 'recovery-retried',
+    scenario: 'corrupt-profile',
+    steps: [pressControl('Try reading it again')],
+    expectedText: /still/,
+  },
   { name: 'recovery', scenario: 'corrupt-profile', expectedText: 'Recover your data' },
   {
     name: 'recovery-set-aside',

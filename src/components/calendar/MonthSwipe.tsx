@@ -43,10 +43,11 @@ export function MonthSwipe({
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offsetX.set(translationX))
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isCompleted) => {
       offsetX.set(withTiming(0, { duration: durations.quick }));
-      if (Math.abs(translationX) > COMMIT_DISTANCE)
+      if (isCompleted && Math.abs(translationX) > COMMIT_DISTANCE) {
         scheduleOnRN(stepMonth, -Math.sign(translationX));
+      }
     });
 
   const slideStyle = useAnimatedStyle(() => ({

@@ -20,8 +20,9 @@ const KIND_LABELS: Record<ReadingKind, string> = {
 
 function describeResult({ dayCount, failedKinds, isSaved }: SyncResult): string {
   if (!isSaved) return "We couldn't save the readings. Check that your phone's storage isn't full.";
-  if (failedKinds.length === READING_KINDS.length)
+  if (failedKinds.length === READING_KINDS.length) {
     return "Your health data didn't answer, so try again. Nothing was removed.";
+  }
 
   const found =
     dayCount > 0

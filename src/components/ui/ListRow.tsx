@@ -39,7 +39,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <Touchable
       label={value ? `${label}, ${value}` : label}
-      hint={detail}
+      valueText={detail}
       isExpanded={isExpanded}
       isBusy={isBusy}
       onPress={onPress}

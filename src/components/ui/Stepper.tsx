@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -24,6 +24,14 @@ export function Stepper({
   max,
   onChange,
 }: StepperProps): ReactElement {
+  const announcedTextRef = useRef(valueText);
+  useEffect(() => {
+    if (valueText !== announcedTextRef.current) {
+      AccessibilityInfo.announceForAccessibility(valueText);
+    }
+    announcedTextRef.current = valueText;
+  }, [valueText]);
+
   return (
     <View style={styles.stepper}>
       <RoundButton
@@ -32,7 +40,7 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="metric" align="center" aria-live="polite" style={styles.value}>
+      <AppText variant="metric" align="center" style={styles.value}>
         {valueText}
       </AppText>
       <RoundButton

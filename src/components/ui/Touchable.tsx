@@ -14,6 +14,8 @@ export interface TouchableProps {
   isDisabled?: boolean;
   isBusy?: boolean;
   hint?: string;
+  /** Spoken after the label, also when the user has turned hints off. */
+  valueText?: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -29,6 +31,7 @@ export function Touchable(props: TouchableProps): ReactElement {
     isDisabled,
     isBusy,
     hint,
+    valueText,
     onPress,
     style,
     children,
@@ -46,6 +49,7 @@ export function Touchable(props: TouchableProps): ReactElement {
       aria-checked={isChecked}
       aria-expanded={isExpanded}
       aria-busy={isBusy}
+      aria-valuetext={valueText}
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={handlePress}
