@@ -62,6 +62,8 @@ export const CYCLE_SCENARIOS: Record<string, Scenario> = {
   expected: createCycleScenario(26, REGULAR_LENGTHS, (currentDate) => ({
     expectedStartDate: currentDate,
   })),
+  'long-overdue': createCycleScenario(52, REGULAR_LENGTHS),
+  'repeated-start': createCycleScenario(11, [28, 28, 22, 6]),
   'missed-log': createCycleScenario(11, [28, 27, 29, 57, 28]),
   'over-90-days': createCycleScenario(104, REGULAR_LENGTHS),
   paused: createCycleScenario(120, REGULAR_LENGTHS, (currentDate) => createPause(currentDate, 80)),

@@ -99,7 +99,7 @@ function generateActivity(dates: IsoDate[]): Pick<RecordSnapshot, 'actionLogs' |
 /** A plausible history that is the same for the same options. Today has samples but no log. */
 export function generateRecords(options: RecordOptions): RecordSnapshot {
   const { currentDate, cycleDay, cycleLengths, logRate = 0.5, hasPatterns = false } = options;
-  const uniform = randomLcg(0.27);
+  const uniform = randomLcg(0.42);
   const random = { uniform, normal: randomNormal.source(uniform)() };
   const history = buildHistory(addDays(currentDate, 1 - cycleDay), cycleLengths);
 

@@ -18,16 +18,17 @@ export function describePrediction(
   const dayCount = countDaysBetween(currentDate, date);
 
   if (status === 'late') {
+    // An irregular cycle's prediction is its range, so lateness counts from the range's end.
+    const daysLate = countDaysBetween(isIrregular && range ? range.endDate : date, currentDate);
     return {
-      headline: `${formatCount(-dayCount, 'day')} later than ${isExpected ? 'you expected' : 'predicted'}`,
+      headline: `${formatCount(daysLate, 'day')} later than ${isExpected ? 'you expected' : 'predicted'}`,
       details: ['Cycles often vary. Log your period when it starts.'],
     };
   }
   if (status === 'due') {
     if (!range) return { headline: 'Period expected today', details: [] };
-    const details = [
-      `Likely by ${range.endDate === currentDate ? 'today' : formatDate(range.endDate, 'short')}`,
-    ];
+    const details =
+      range.endDate > currentDate ? [`Likely by ${formatDate(range.endDate, 'short')}`] : [];
     if (!isIrregular && dayCount > 0) details.unshift(`Around ${formatDate(date, 'short')}`);
     return { headline: 'Period any day now', details };
   }

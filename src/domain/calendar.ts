@@ -2,6 +2,7 @@ import {
   addDays,
   getMonth,
   getMonthRange,
+  isInRange,
   MIN_DATE,
   type DateRange,
   type IsoDate,
@@ -9,6 +10,7 @@ import {
 } from './dates';
 import { describeDays } from './day-summary';
 import type { Flow, Phase, Rating } from './models';
+import { predictNextPeriod } from './prediction';
 import { PROJECTION_DAYS } from './timeline';
 import type { TrackerData } from './tracker-data';
 
@@ -22,6 +24,8 @@ export interface CalendarDay {
   /** A past or current day of a logged period, whether or not it has a flow. */
   isPeriodDay: boolean;
   isPredictedPeriod: boolean;
+  /** A day of the prediction's range, from today on, that is not already the predicted period. */
+  isPossibleStart: boolean;
   isFertile: boolean;
   isAnomaly: boolean;
   hasLog: boolean;
@@ -39,6 +43,10 @@ export function isCalendarMonth(month: IsoMonth, currentDate: IsoDate): boolean 
 }
 
 export function listCalendarDays(data: TrackerData, month: IsoMonth): CalendarDay[] {
+  const range = predictNextPeriod(data.profile, data.history, data.currentDate)?.range;
+  const isInPredictedRange = (date: IsoDate): boolean =>
+    Boolean(range && date >= data.currentDate && isInRange(date, range));
+
   return describeDays(data, getMonthRange(month)).map((day) => ({
     date: day.date,
     isToday: day.date === data.currentDate,
@@ -47,6 +55,7 @@ export function listCalendarDays(data: TrackerData, month: IsoMonth): CalendarDa
     flow: day.log?.flow ?? 'none',
     isPeriodDay: day.date <= data.currentDate && day.position?.phase === 'menstrual',
     isPredictedPeriod: day.isPredictedPeriod,
+    isPossibleStart: !day.isPredictedPeriod && isInPredictedRange(day.date),
     isFertile: day.isFertile,
     isAnomaly: day.log?.anomaly ?? false,
     hasLog: day.log !== null,

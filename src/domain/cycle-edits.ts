@@ -1,6 +1,6 @@
 import { findCycleIndex, getCycleDay } from './cycles';
 import { countDaysBetween, getMarginRange, isInRange, type IsoDate } from './dates';
-import type { Cycle, CycleHistory } from './models';
+import type { Cycle, CycleHistory, PauseInterval } from './models';
 
 /** Two starts at most this many days apart are the same period. */
 export const SAME_PERIOD_DAYS = 4;
@@ -68,11 +68,24 @@ export function findMovedCycles(history: CycleHistory, date: IsoDate): Cycle[] {
 }
 
 /** A pause that a period start ended follows that start, so the cycle does not overlap it. */
-function movePauseEnd(history: CycleHistory, fromDate: IsoDate, toDate: IsoDate): CycleHistory {
+function movePauseEnd(
+  history: CycleHistory,
+  fromDate: IsoDate | null,
+  toDate: IsoDate | null,
+): CycleHistory {
   const pauseIntervals = history.pauseIntervals
     .map((pause) => (pause.endDate === fromDate ? { ...pause, endDate: toDate } : pause))
     .filter((pause) => pause.endDate === null || pause.startDate < pause.endDate);
   return { ...history, pauseIntervals };
+}
+
+/** The pause that contains `date`, when a start on `date` would be a new latest start. */
+export function findPauseEndedByStart(history: CycleHistory, date: IsoDate): PauseInterval | null {
+  const latestStart = history.cycles.at(-1)?.startDate;
+  if (latestStart && countDaysBetween(latestStart, date) <= SAME_PERIOD_DAYS) return null;
+  const containsDate = ({ startDate, endDate }: PauseInterval): boolean =>
+    startDate <= date && (endDate === null || endDate > date);
+  return history.pauseIntervals.find(containsDate) ?? null;
 }
 
 export function addPeriodStart(
@@ -94,17 +107,16 @@ export function addPeriodStart(
   const updated = replaceCycles(history, [...otherCycles, cycle]);
   if (movedCycle) return movePauseEnd(updated, movedCycle.startDate, date);
 
-  const isLatestStart = updated.cycles.at(-1)?.startDate === date;
-  const hasEarlierPause = updated.pauseIntervals.some(
-    (pause) => pause.endDate === null && pause.startDate <= date,
-  );
-  return isLatestStart && hasEarlierPause ? endPause(updated, date) : updated;
+  const endedPause = findPauseEndedByStart(history, date);
+  return endedPause ? movePauseEnd(updated, endedPause.endDate, date) : updated;
 }
 
-/** Removing a start merges its cycle into the previous one. */
+/** Merges the start's cycle into the previous one, and reopens a pause that the start ended. */
 export function removePeriodStart(history: CycleHistory, date: IsoDate): CycleHistory {
+  const hasEndedPause =
+    history.cycles.at(-1)?.startDate === date && history.pauseIntervals.at(-1)?.endDate === date;
   return {
-    ...history,
+    ...(hasEndedPause ? movePauseEnd(history, date, null) : history),
     cycles: history.cycles.filter((cycle) => cycle.startDate !== date),
     expectedStartDate: history.expectedStartDate === date ? null : history.expectedStartDate,
   };

@@ -36,6 +36,23 @@ export function isDatePaused(history: CycleHistory, date: IsoDate): boolean {
   return overlapsPause(history, date, date);
 }
 
+/**
+ * True from a pause's start onwards when that pause lasted past the cycle's predicted end. Counting
+ * on from the cycle's start would then report a late period that was never due.
+ */
+export function isCycleSuspended(
+  history: CycleHistory,
+  startDate: IsoDate,
+  lengthDays: number,
+  date: IsoDate,
+): boolean {
+  return history.pauseIntervals.some(
+    (pause) =>
+      pause.startDate <= date &&
+      (pause.endDate === null || countDaysBetween(startDate, pause.endDate) > lengthDays),
+  );
+}
+
 /** Returns null for the latest cycle, which has no end yet. */
 export function getCompletedCycle(history: CycleHistory, index: number): CompletedCycle | null {
   const cycle = history.cycles[index];

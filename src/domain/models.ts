@@ -72,7 +72,7 @@ export interface Cycle {
   startDate: IsoDate;
   periodEndDate: IsoDate | null;
   isExcluded: boolean;
-  /** True when the user answered the missed log question with "keep it". */
+  /** True when the user confirmed an unusually long or short length. */
   isLengthConfirmed: boolean;
   /** Only a `logged` start is written to the health store. */
   origin: 'logged' | 'imported';

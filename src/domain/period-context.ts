@@ -1,7 +1,10 @@
-import { canEndPeriod, findMovedCycles } from './cycle-edits';
-import { findCycleIndex, getCycleDay, getPeriodLength } from './cycles';
-import type { IsoDate } from './dates';
+import { canEndPeriod, findMovedCycles, findPauseEndedByStart } from './cycle-edits';
+import { findCycleIndex, getCycleDay, getPeriodLength, isDatePaused } from './cycles';
+import { getTrailingRange, listDates, type IsoDate } from './dates';
+import { findDayLog, isPeriodFlow } from './day-logs';
 import type { TrackerData } from './tracker-data';
+
+const RECENT_FLOW_DAYS = 10;
 
 /** How a date relates to the logged periods. The log form explains its toggles from this. */
 export interface PeriodContext {
@@ -10,6 +13,9 @@ export interface PeriodContext {
   canEndPeriod: boolean;
   /** The starts that a start on this date would replace. */
   movedStartDates: IsoDate[];
+  isPaused: boolean;
+  /** True when a start on this date would end a pause. */
+  endsPause: boolean;
   /** True when removing a start on this date would join its cycle to an earlier one. */
   hasEarlierCycle: boolean;
 }
@@ -27,6 +33,18 @@ export function getPeriodContext(data: TrackerData, date: IsoDate): PeriodContex
     movedStartDates: findMovedCycles(history, date)
       .map((moved) => moved.startDate)
       .filter((startDate) => startDate !== date),
+    isPaused: isDatePaused(history, date),
+    endsPause: findPauseEndedByStart(history, date) !== null,
     hasEarlierCycle: index > 0,
   };
+}
+
+/** The earliest recent day with light flow or more that belongs to no logged period. */
+export function findUnmarkedFlowDate(data: TrackerData): IsoDate | null {
+  const isUnmarkedFlow = (date: IsoDate): boolean =>
+    isPeriodFlow(findDayLog(data.dayLogs, date)?.flow ?? 'none') &&
+    !getPeriodContext(data, date).isInPeriod;
+  return (
+    listDates(getTrailingRange(data.currentDate, RECENT_FLOW_DAYS)).find(isUnmarkedFlow) ?? null
+  );
 }

@@ -13,6 +13,7 @@ test('is empty without a completed cycle', () => {
     rangeCount: 0,
     inRangeCount: 0,
     meanAbsoluteError: null,
+    medianAbsoluteError: null,
   });
 });
 

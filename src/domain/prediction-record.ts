@@ -1,4 +1,4 @@
-import { mean } from 'simple-statistics';
+import { mean, median } from 'simple-statistics';
 
 import { listCompletedCycles, type CompletedCycle } from './cycles';
 import { getMarginRange, addDays, isInRange, type DateRange, type IsoDate } from './dates';
@@ -25,6 +25,8 @@ export interface PredictionTotals {
   inRangeCount: number;
   /** In days. Null without a prediction. */
   meanAbsoluteError: number | null;
+  /** Unlike the mean, it is not dominated by one gap in tracking. */
+  medianAbsoluteError: number | null;
 }
 
 export interface PredictionRecord extends PredictionTotals {
@@ -56,6 +58,7 @@ export function computePredictionTotals(predictions: PastPrediction[]): Predicti
     rangeCount: predictions.filter((prediction) => prediction.range).length,
     inRangeCount: predictions.filter((prediction) => prediction.isInRange).length,
     meanAbsoluteError: errors.length > 0 ? mean(errors) : null,
+    medianAbsoluteError: errors.length > 0 ? median(errors) : null,
   };
 }
 

@@ -3,6 +3,7 @@ import { sampleStandardDeviation, sum, sumNthPowerDeviations } from 'simple-stat
 import {
   getCycleDay,
   isCycleCounted,
+  isCycleSuspended,
   isDatePaused,
   listCompletedCycles,
   MAX_CYCLE_LENGTH,
@@ -80,7 +81,7 @@ function getConfidence(estimate: LengthEstimate, status: Prediction['status']): 
   return isNarrow ? 'high' : 'medium';
 }
 
-/** Returns null without a cycle, during a pause and after cycle day 90. */
+/** Returns null without a cycle, during a pause, after a long pause and after cycle day 90. */
 export function predictNextPeriod(
   defaults: CycleDefaults,
   history: CycleHistory,
@@ -91,6 +92,10 @@ export function predictNextPeriod(
   if (getCycleDay(latestCycle.startDate, currentDate) > MAX_CYCLE_LENGTH) return null;
 
   const estimate = estimateCycleLength(defaults, history, history.cycles.length - 1);
+  if (isCycleSuspended(history, latestCycle.startDate, estimate.lengthDays, currentDate)) {
+    return null;
+  }
+
   const isExpected = history.expectedStartDate !== null;
   const date = history.expectedStartDate ?? addDays(latestCycle.startDate, estimate.lengthDays);
   const marginDays = isExpected ? null : estimate.marginDays;

@@ -2,11 +2,12 @@ import {
   findCycleIndex,
   getCycleDay,
   getPeriodLength,
+  isCycleSuspended,
   isDatePaused,
   MAX_CYCLE_LENGTH,
 } from './cycles';
 import { addDays, countDaysBetween, listDates, type DateRange, type IsoDate } from './dates';
-import type { Phase } from './models';
+import type { CycleHistory, Phase } from './models';
 import {
   getPhase,
   isFertileDay,
@@ -87,8 +88,12 @@ function listCycleSpans(
   return spans;
 }
 
-function getPosition(span: CycleSpan | undefined, date: IsoDate): CyclePosition | null {
-  if (!span) return null;
+function getPosition(
+  history: CycleHistory,
+  span: CycleSpan | undefined,
+  date: IsoDate,
+): CyclePosition | null {
+  if (!span || isCycleSuspended(history, span.startDate, span.cycleLength, date)) return null;
   const cycleDay = getCycleDay(span.startDate, date);
   return cycleDay <= MAX_CYCLE_LENGTH ? { span, cycleDay, phase: getPhase(cycleDay, span) } : null;
 }
@@ -104,7 +109,7 @@ export function listTimelineDays(data: TrackerData, range: DateRange): TimelineD
   return listDates(range).map((date) => {
     while ((spans[spanIndex + 1]?.startDate ?? '9999') <= date) spanIndex += 1;
     const hasPhase = date <= lastProjectedDate && !isDatePaused(history, date);
-    const position = hasPhase ? getPosition(spans[spanIndex], date) : null;
+    const position = hasPhase ? getPosition(history, spans[spanIndex], date) : null;
     const isFuturePeriod = date > currentDate && position?.phase === 'menstrual';
     return {
       date,

@@ -78,7 +78,8 @@ export const selectHasChartSamples = createViewSelector([selectChartBiometrics],
 export const selectHrvChart = createViewSelector([selectChartBiometrics], (days) => ({
   values: days.map((day) => day.hrvMs),
   baseline: days.at(-1)?.hrvBaseline ?? null,
-  baselineSampleCount: days.at(-1)?.hrvBaselineSampleCount ?? 0,
+  // Today's sample counts towards tomorrow's baseline.
+  baselineSampleCount: (days.at(-1)?.hrvBaselineSampleCount ?? 0) + (days.at(-1)?.hrvMs ? 1 : 0),
 }));
 
 /** Deviations in °C. Every entry is null until calibration completes. */

@@ -3,17 +3,30 @@ import { findCycleIndex, isDatePaused } from '@/domain/cycles';
 import { getMonth } from '@/domain/dates';
 import { findMissedLog } from '@/domain/missed-log';
 import { listRecords } from '@/domain/monthly-records';
+import { findUnmarkedFlowDate } from '@/domain/period-context';
+import { findRepeatedStart } from '@/domain/repeated-start';
 
 import {
   createViewSelector,
   selectCurrentDate,
   selectHistory,
+  selectPrediction,
   selectProfile,
   selectSamples,
+  selectTrackerData,
 } from './selectors';
 import type { RootState } from './types';
 
 export const selectMissedLog = createViewSelector([selectHistory], findMissedLog);
+
+export const selectRepeatedStart = createViewSelector([selectHistory], findRepeatedStart);
+
+/** Null unless a period is due or late. */
+export const selectUnmarkedFlowDate = createViewSelector(
+  [selectTrackerData, selectPrediction],
+  (data, prediction) =>
+    prediction && prediction.status !== 'upcoming' ? findUnmarkedFlowDate(data) : null,
+);
 
 export const selectIsPaused = (state: RootState): boolean =>
   isDatePaused(selectHistory(state), selectCurrentDate(state));
@@ -42,6 +55,8 @@ export function selectNoEstimateReason(
   const history = selectHistory(state);
   const cycle = history.cycles[findCycleIndex(history, selectCurrentDate(state))];
   if (!cycle) return 'noCycles';
-  const hasPausedSince = history.pauseIntervals.some((pause) => pause.startDate >= cycle.startDate);
+  const hasPausedSince = history.pauseIntervals.some(
+    (pause) => (pause.endDate ?? '') > cycle.startDate,
+  );
   return hasPausedSince ? 'afterPause' : 'overdue';
 }

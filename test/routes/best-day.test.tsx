@@ -53,8 +53,8 @@ it('offers three windows over 90 days', async () => {
 });
 
 it.each([
-  ['2027-01-11', '2027-01-17', 'High confidence'],
-  ['2027-04-05', '2027-04-10', 'Medium confidence'],
+  ['2027-01-11', '2027-01-17', 'High confidence in timing'],
+  ['2027-04-05', '2027-04-10', 'Medium confidence in timing'],
 ])('rates the window from %s to %s with "%s"', async (startDate, endDate, expectedText) => {
   await renderBestDay();
 

@@ -71,7 +71,7 @@ describe('HRV chart', () => {
   it('shows baseline progress before 7 samples', async () => {
     await renderInsights({ samples: buildHrvSamples([3, 2, 1]) });
 
-    expect(screen.getByText('4 more nights to learn your usual range')).toBeOnTheScreen();
+    expect(screen.getByText('Learning your usual range: 3 of 7 days')).toBeOnTheScreen();
   });
 
   it('breaks the line at a missing day', async () => {

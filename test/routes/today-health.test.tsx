@@ -12,6 +12,7 @@ import { advanceTime, getPathname, pressControl, renderApp, screen } from '@test
 import {
   HEALTH_CONNECTED,
   pullToRefresh,
+  renderRoute,
   renderWithHealthSamples,
   setHealthSamples,
 } from '@test/route-helpers';
@@ -30,10 +31,16 @@ describe('biometrics', () => {
     expect(screen.queryByText('Phase-only estimate')).toBeNull();
   });
 
+  it('says that sync is off when earlier samples exist and none can arrive', async () => {
+    await renderRoute('/', { samples: buildHrvSamples(58).slice(0, -1) });
+
+    expect(screen.getByText('Health sync is off. Turn it on in Settings.')).toBeOnTheScreen();
+  });
+
   it('shows baseline progress before 7 samples', async () => {
     await renderWithHealthSamples('/', buildHrvSamples(58).slice(-4));
 
-    expect(screen.getByText('3 of 7 days')).toBeOnTheScreen();
+    expect(screen.getByText('4 of 7 days')).toBeOnTheScreen();
   });
 
   it('shows total, deep and REM sleep', async () => {

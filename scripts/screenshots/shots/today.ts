@@ -10,6 +10,8 @@ const EXPECTED_TEXT_BY_SCENARIO = {
   'long-irregular': 'Low confidence',
   due: 'Period any day now',
   late: 'later than predicted',
+  'long-overdue': 'Pause predictions',
+  'repeated-start': 'logged twice',
   expected: 'Did your period start today?',
   'missed-log': 'Did a period go unlogged?',
   empty: 'Log your last period to begin',
@@ -51,6 +53,12 @@ export const TODAY_SHOTS: Shot[] = [
     scenario: 'missed-log',
     steps: [pressControl('Add the missing period')],
     expectedText: 'When did it start?',
+  },
+  {
+    name: 'today-unmarked-flow',
+    scenario: 'late',
+    steps: [pressControl('Log today'), pressControl('Heavy', 'radio'), pressControl('Save')],
+    expectedText: 'You logged flow on',
   },
   { name: 'locked', scenario: 'locked', expectedText: 'Tidemark is locked' },
   {

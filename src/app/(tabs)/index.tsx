@@ -9,8 +9,10 @@ import { CycleCard } from '@/components/today/CycleCard';
 import { ExpectedStartCard } from '@/components/today/ExpectedStartCard';
 import { MissedLogCard } from '@/components/today/MissedLogCard';
 import { QuietModeCard } from '@/components/today/QuietModeCard';
+import { RepeatedStartCard } from '@/components/today/RepeatedStartCard';
 import { StrengthsCard } from '@/components/today/StrengthsCard';
 import { TodayHeading } from '@/components/today/TodayHeading';
+import { UnmarkedFlowCard } from '@/components/today/UnmarkedFlowCard';
 import { UnreadableDataCard } from '@/components/today/UnreadableDataCard';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { TabPage } from '@/components/ui/TabPage';
@@ -24,7 +26,9 @@ export default function TodayScreen(): ReactElement {
       <QuietModeCard />
       <ExpectedStartCard />
       <CycleCard />
+      <UnmarkedFlowCard />
       <HistoryOfferCard />
+      <RepeatedStartCard />
       <MissedLogCard />
       <BiometricsRow />
       <TodayPatternsCard />

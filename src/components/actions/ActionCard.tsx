@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { PHASE_LABELS } from '@/components/labels';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Choice, ChoiceGroup } from '@/components/ui/Choice';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { isBreathingAction, PHASE_SEEDS, type DailyAction } from '@/domain/actions';
 import type { Phase } from '@/domain/models';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
@@ -15,6 +16,7 @@ import { setActionStatus } from '@/store/actions';
 import { colors, radii, space } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './action-categories';
+import { DoneMark } from './DoneMark';
 
 function SeedNote({ phase }: { phase: Phase }): ReactElement {
   return (
@@ -52,29 +54,38 @@ export function ActionCard({
           onPress={() => router.push('/breathing')}
         />
       )}
-      <ChoiceGroup>
-        <Choice
+      <View style={styles.controls}>
+        <Touchable
           role="checkbox"
-          color="positive"
-          text={isDone ? 'Done' : 'Mark done'}
           label={`Done: ${template.title}`}
           isChecked={isDone}
           onPress={() => runThunk(setActionStatus(template.id, isDone ? null : 'done'))}
-        />
+          style={styles.checkbox}
+        >
+          <DoneMark isDone={isDone} />
+          <AppText variant="bodyStrong">{isDone ? 'Done' : 'Mark done'}</AppText>
+        </Touchable>
         {!isDone && (
-          <Choice
-            text="Dismiss"
+          <TextButton
+            title="Dismiss"
             label={`Dismiss: ${template.title}`}
             onPress={() => runThunk(setActionStatus(template.id, 'dismissed'))}
           />
         )}
-      </ChoiceGroup>
+      </View>
       <SaveErrorNotice error={error} />
     </InfoCard>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginBottom: -space.inline,
+  },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.inline },
   seeds: {
     gap: 2,
     padding: space.gap,

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,6 +13,7 @@ import { setActionStatus } from '@/store/actions';
 import { space } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './action-categories';
+import { DoneMark } from './DoneMark';
 
 /** The short form of an action, for Today. */
 export function ActionRow({ action: { template, status } }: { action: DailyAction }): ReactElement {
@@ -44,11 +44,7 @@ export function ActionRow({ action: { template, status } }: { action: DailyActio
           onPress={() => runThunk(setActionStatus(template.id, isDone ? null : 'done'))}
           style={styles.checkbox}
         >
-          <Icon
-            name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isDone ? 'positive' : 'muted'}
-            size={26}
-          />
+          <DoneMark isDone={isDone} />
         </Touchable>
       </Card>
       <SaveErrorNotice error={error} />

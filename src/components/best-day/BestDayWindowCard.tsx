@@ -41,7 +41,7 @@ export function BestDayWindowCard(props: BestDayWindowCardProps): ReactElement {
       <AppText variant="small">{describeReason(reason, dimension)}</AppText>
       <View style={styles.confidence}>
         <Pill
-          text={CONFIDENCE_LABELS[confidence]}
+          text={`${CONFIDENCE_LABELS[confidence]} in timing`}
           color={confidence === 'high' ? 'positive' : 'muted'}
         />
         {marginText && (

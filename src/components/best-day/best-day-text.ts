@@ -39,8 +39,8 @@ export function describeReason(reason: BestDayReason, dimension: Dimension): str
   const { phase, pattern } = reason;
   const evidence = `You logged ${pattern.direction} energy in your ${pattern.phase} phase in ${pattern.repeatCount} of ${pattern.cycleCount} cycles.`;
   return pattern.direction === 'higher'
-    ? `${evidence} These days fall in it.`
-    : `${evidence} These days fall in your ${phase} phase, when it has been highest.`;
+    ? `${evidence} This is in that phase.`
+    : `${evidence} This is in your ${phase} phase, when it has been highest.`;
 }
 
 export function describeMargin(marginDays: number): string | null {

@@ -12,6 +12,7 @@ const ENTRIES = [
   { text: 'Flow logged', style: getFlowDotStyle('medium') },
   { text: 'Period day', style: dayMarkStyles.periodDay },
   { text: 'Predicted period', style: [SWATCH, dayMarkStyles.predicted] },
+  { text: 'Could start', style: [SWATCH, dayMarkStyles.possibleStart] },
   { text: 'Logged', style: dayMarkStyles.log },
   { text: 'Unusual day', style: dayMarkStyles.anomaly },
   { text: 'Fertile estimate, not for contraception', style: [SWATCH, dayMarkStyles.fertile] },
@@ -29,7 +30,7 @@ export function CalendarLegend(): ReactElement {
         </View>
       ))}
       <AppText variant="small" color="muted">
-        Letters rate each day: S, then A, B and C.
+        Letters estimate each day, from S (strongest) to A, B and C.
       </AppText>
     </View>
   );

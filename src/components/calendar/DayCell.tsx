@@ -27,6 +27,7 @@ function describeCell(day: CalendarDay, dateText: string): string {
     day.rating && `rating ${day.rating}`,
     day.flow === 'none' ? day.hasLog && 'logged' : `${FLOW_LABELS[day.flow].toLowerCase()} flow`,
     day.isPredictedPeriod && 'predicted period',
+    day.isPossibleStart && 'period could start',
     day.isFertile && 'fertile estimate, not for contraception',
     day.isAnomaly && 'marked unusual',
   ];
@@ -48,6 +49,7 @@ export const DayCell = memo(function DayCell(day: CalendarDay): ReactElement {
         style={[
           styles.cell,
           day.isPredictedPeriod && dayMarkStyles.predicted,
+          day.isPossibleStart && dayMarkStyles.possibleStart,
           day.isFertile && dayMarkStyles.fertile,
         ]}
       >

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@/components/format-values';
 import { CONFIDENCE_LABELS } from '@/components/labels';
 import { describePrediction } from '@/components/prediction-text';
 import { NoEstimateCard } from '@/components/today/NoEstimateCard';
@@ -12,10 +11,8 @@ import { selectCurrentDate, selectPrediction } from '@/store/selectors';
 
 function describeBasis({ isExpected, cycleCount, lengthDays, confidence }: Prediction): string {
   if (isExpected) return 'From the date you marked';
-  const source =
-    cycleCount > 0
-      ? `your last ${formatCount(cycleCount, 'cycle')}`
-      : `your usual ${lengthDays} days`;
+  const cyclesText = cycleCount === 1 ? 'cycle' : `${cycleCount} cycles`;
+  const source = cycleCount > 0 ? `your last ${cyclesText}` : `your usual ${lengthDays} days`;
   return `From ${source} · ${CONFIDENCE_LABELS[confidence].toLowerCase()}`;
 }
 

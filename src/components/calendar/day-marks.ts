@@ -33,5 +33,10 @@ export const dayMarkStyles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   predicted: { backgroundColor: applyOpacity('menstrual', 0.2) },
+  possibleStart: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: applyOpacity('menstrual', 0.7),
+  },
   fertile: { borderWidth: 1, borderColor: applyOpacity('ovulatory', 0.7) },
 });

@@ -9,6 +9,7 @@ import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppSelector } from '@/hooks/use-store';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
+import type { ImportPlan } from '@/import-export/import-plan';
 import { mergeImport, restoreBackup, type ImportPreview } from '@/store/import-data';
 import { selectLaunchStatus } from '@/store/selectors';
 
@@ -39,6 +40,14 @@ function MessageSheet({
   );
 }
 
+function describeAdditions({ newPeriods, newDays }: ImportPlan): string {
+  const counts = [
+    newPeriods.length > 0 && formatCount(newPeriods.length, 'period'),
+    newDays.length > 0 && formatCount(newDays.length, 'day'),
+  ];
+  return `Added ${counts.filter(Boolean).join(' and ')}.`;
+}
+
 /** Shows what a picked file holds, and imports it once she confirms. */
 export function ImportSheet({ preview, onClose }: ImportSheetProps): ReactElement {
   const status = useAppSelector(selectLaunchStatus);
@@ -65,9 +74,7 @@ export function ImportSheet({ preview, onClose }: ImportSheetProps): ReactElemen
   const hasNewRecords =
     isRestore || preview.plan.newPeriods.length + preview.plan.newDays.length > 0;
   const replacesData = isRestore && status !== 'onboarding';
-  const successText = isRestore
-    ? 'Your backup is restored.'
-    : `Added ${formatCount(preview.plan.newPeriods.length, 'period')} and ${formatCount(preview.plan.newDays.length, 'day')}.`;
+  const successText = isRestore ? 'Your backup is restored.' : describeAdditions(preview.plan);
 
   function renderFooter(): ReactElement {
     if (isPending) {
@@ -111,7 +118,7 @@ export function ImportSheet({ preview, onClose }: ImportSheetProps): ReactElemen
 
   return (
     <Sheet
-      title={isRestore ? 'Restore backup' : 'Import preview'}
+      title={isRestore ? 'Restore backup' : 'Import data'}
       onClose={isPending ? undefined : onClose}
       footer={renderFooter()}
     >

@@ -15,5 +15,5 @@ export function HealthAccessNotice(): ReactElement | null {
     healthAccess === 'denied'
       ? `Access wasn't allowed. You can change that in ${storeName} at any time.`
       : `${storeName} isn't available on this phone, or needs an update.`;
-  return <Notice tone="error" text={`${reason} Tidemark works without it.`} />;
+  return <Notice tone="status" text={`${reason} Tidemark works without it.`} />;
 }

@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 
 import { createDayScales, getDomain, listTickValues } from '@/components/charts/day-scales';
 import { LineMarks } from '@/components/charts/LineMarks';
-import { formatCount, formatUsualRange } from '@/components/format-values';
+import { formatUsualRange } from '@/components/format-values';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { MIN_BASELINE_SAMPLES } from '@/domain/biometrics';
 import { useCardContentWidth } from '@/hooks/use-card-content-width';
@@ -51,7 +51,7 @@ export function HrvCard(): ReactElement {
       subtitle={
         baseline
           ? `Your usual range is ${formatUsualRange(baseline)}`
-          : `${formatCount(MIN_BASELINE_SAMPLES - baselineSampleCount, 'more night')} to learn your usual range`
+          : `Learning your usual range: ${baselineSampleCount} of ${MIN_BASELINE_SAMPLES} days`
       }
       values={values}
       unit="ms"

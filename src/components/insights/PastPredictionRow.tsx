@@ -42,7 +42,7 @@ export function PastPredictionRow({ prediction }: { prediction: PastPrediction }
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { paddingVertical: 10, gap: 2 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

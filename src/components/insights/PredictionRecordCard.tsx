@@ -16,9 +16,9 @@ import { PastPredictionRow } from './PastPredictionRow';
 const TITLE = 'Prediction record';
 
 export function PredictionRecordCard(): ReactElement {
-  const { predictions, rangeCount, inRangeCount, meanAbsoluteError } =
+  const { predictions, rangeCount, inRangeCount, medianAbsoluteError } =
     useAppSelector(selectPredictionRecord);
-  if (meanAbsoluteError === null) {
+  if (medianAbsoluteError === null) {
     return (
       <InfoCard
         icon="checkmark-done"
@@ -29,7 +29,7 @@ export function PredictionRecordCard(): ReactElement {
     );
   }
 
-  const errorText = `Estimates were off by ${formatCount(Number(meanAbsoluteError.toFixed(1)), 'day')} on average`;
+  const errorText = `Estimates were typically off by ${formatCount(medianAbsoluteError, 'day')}`;
   const rangeText =
     rangeCount === 0
       ? `A likely range needs ${MIN_LIKELY_RANGE_CYCLES} earlier cycles`

@@ -13,7 +13,7 @@ export function FutureDayCard({ control }: FieldGroupProps): ReactElement {
     <Card title="This day is still ahead" subtitle="You can log how it went once it arrives.">
       <SwitchRow
         label="I expect my period to start"
-        detail="This replaces the predicted date. On the day, Tidemark asks whether it began."
+        detail="This replaces the predicted date, or a date you marked before. On the day, Tidemark asks whether it began."
         value={field.value}
         onChange={field.onChange}
       />

@@ -35,9 +35,13 @@ export function PeriodCard({ control, context, isStoredStart }: PeriodCardProps)
 
   function getAdvice(): string | null {
     if (isStoredStart) {
-      return !start.value && context.hasEarlierCycle
+      if (start.value) return null;
+      return context.hasEarlierCycle
         ? 'Saving joins this cycle to the one before it.'
-        : null;
+        : 'Saving removes this cycle and its ratings.';
+    }
+    if (start.value && context.endsPause) {
+      return 'Saving ends your pause, and predictions start again from this day.';
     }
     if (start.value) {
       const movedDates = context.movedStartDates
@@ -45,7 +49,7 @@ export function PeriodCard({ control, context, isStoredStart }: PeriodCardProps)
         .join(' and ');
       return movedDates ? `Saving moves your period start from ${movedDates} to this day.` : null;
     }
-    return isPeriodFlow(flow.value) && !context.isInPeriod
+    return isPeriodFlow(flow.value) && !context.isInPeriod && !context.isPaused
       ? 'Is this the first day of a period? If so, turn on "My period started".'
       : null;
   }

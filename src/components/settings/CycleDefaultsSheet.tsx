@@ -46,7 +46,8 @@ export function CycleDefaultsSheet({
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <AppText color="muted">
-        Once you have logged a full cycle, predictions use your real cycle lengths.
+        Once you have logged a full cycle, predictions use your real cycle lengths. Period length
+        also applies to past periods that have no logged end.
       </AppText>
       <CycleDefaultsFields
         values={values}

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectRegion, selectToday } from '@/store/selectors';
+import { selectDeviceSettings, selectRegion, selectToday } from '@/store/selectors';
 import { selectCalibrationDayCount, selectHasSamples } from '@/store/today-selectors';
 import { space } from '@/theme';
 
@@ -23,17 +23,21 @@ const EXPLANATIONS = {
 export function BiometricsRow(): ReactElement | null {
   const { biometrics, score } = useAppSelector(selectToday);
   const hasSamples = useAppSelector(selectHasSamples);
+  const isSyncEnabled = useAppSelector((state) => selectDeviceSettings(state).isHealthSyncEnabled);
   const calibrationDayCount = useAppSelector(selectCalibrationDayCount);
   const { temperatureUnit } = useAppSelector(selectRegion);
   const [isExplaining, setIsExplaining] = useState(false);
 
   if (biometrics.hrvMs === null && biometrics.sleepTotalMin === null) {
     if (!score) return null;
+    const missingDataText = isSyncEnabled
+      ? "Today's watch data hasn't arrived yet."
+      : 'Health sync is off. Turn it on in Settings.';
     return (
       <View style={styles.phaseOnly}>
         <Pill text="Phase-only estimate" />
         <AppText variant="small" color="muted">
-          {hasSamples ? "Today's watch data hasn't arrived yet." : 'From your cycle and logs.'}
+          {hasSamples ? missingDataText : 'From your cycle and logs.'}
         </AppText>
       </View>
     );

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RatingTile } from '@/components/ui/RatingTile';
+import { countDaysBetween } from '@/domain/dates';
 import { getRingSegments } from '@/domain/timeline';
 import { useCardContentWidth } from '@/hooks/use-card-content-width';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -17,8 +18,10 @@ import { selectPrediction, selectToday } from '@/store/selectors';
 import { sizes, space } from '@/theme';
 
 import { NoEstimateCard } from './NoEstimateCard';
+import { PauseButton } from './PauseButton';
 import { PhaseButton } from './PhaseButton';
 
+const PAUSE_OFFER_DAYS_LATE = 14;
 const MAX_RING_SIZE = 160;
 const RING_SHARE_OF_WIDTH = 0.47;
 // With large text the facts no longer fit beside the ring, and wrap below it.
@@ -33,6 +36,9 @@ export function CycleCard(): ReactElement {
   if (!position || !score || !prediction) return <NoEstimateCard />;
 
   const { headline, details } = describePrediction(prediction, date, formatter);
+  const isLongOverdue =
+    prediction.status === 'late' &&
+    countDaysBetween(prediction.date, date) >= PAUSE_OFFER_DAYS_LATE;
   const showsConfidence = prediction.confidence === 'low' && prediction.status !== 'late';
   return (
     <Card style={styles.card}>
@@ -68,6 +74,7 @@ export function CycleCard(): ReactElement {
         icon={log ? 'checkmark' : 'add'}
         onPress={() => router.push(`/log/${date}`)}
       />
+      {isLongOverdue && <PauseButton />}
     </Card>
   );
 }

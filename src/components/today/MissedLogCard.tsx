@@ -22,7 +22,7 @@ export function MissedLogCard(): ReactElement | null {
       <QuestionCard
         icon="help"
         title="Did a period go unlogged?"
-        details={`Your cycle from ${formatDate(cycle.startDate, 'dayMonth')} lasted ${cycle.lengthDays} days, and yours usually last about ${medianLength}.`}
+        details={`Your cycle from ${formatDate(cycle.startDate, 'dayMonth')} lasted ${cycle.lengthDays} days, and yours usually last about ${medianLength}. If you weren't tracking then, leave it out.`}
         answers={[
           { label: 'Add the missing period', onPress: () => setIsAdding(true) },
           { label: 'Leave it out', thunk: setCycleExcluded(cycle.startDate, true) },

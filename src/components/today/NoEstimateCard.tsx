@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { PauseSheet } from '@/components/settings/PauseSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { selectCurrentDate } from '@/store/selectors';
 import { selectNoEstimateReason } from '@/store/today-selectors';
 
 import { AddPeriodSheet } from './AddPeriodSheet';
+import { PauseButton } from './PauseButton';
 
 const MESSAGES = {
   noCycles: {
@@ -41,29 +41,27 @@ const MESSAGES = {
 export function NoEstimateCard(): ReactElement {
   const reason = useAppSelector(selectNoEstimateReason);
   const currentDate = useAppSelector(selectCurrentDate);
-  const [openSheet, setOpenSheet] = useState<'period' | 'pause' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isAdding, setIsAdding] = useState(false);
   const isPaused = reason === 'paused';
 
   return (
     <Card>
       <EmptyState {...MESSAGES[reason]}>
-        {!isPaused && (
-          <Button label="Log a period" icon="add" onPress={() => setOpenSheet('period')} />
-        )}
+        {!isPaused && <Button label="Log a period" icon="add" onPress={() => setIsAdding(true)} />}
         <Button
           label="Log today"
           variant={isPaused ? 'primary' : 'secondary'}
           onPress={() => router.push(`/log/${currentDate}`)}
         />
-        {reason === 'overdue' && (
-          <Button label="Pause predictions" variant="plain" onPress={() => setOpenSheet('pause')} />
-        )}
+        {reason === 'overdue' && <PauseButton />}
       </EmptyState>
-      {openSheet === 'period' && (
-        <AddPeriodSheet initialDate={currentDate} maxDate={currentDate} onClose={closeSheet} />
+      {isAdding && (
+        <AddPeriodSheet
+          initialDate={currentDate}
+          maxDate={currentDate}
+          onClose={() => setIsAdding(false)}
+        />
       )}
-      {openSheet === 'pause' && <PauseSheet onClose={closeSheet} />}
     </Card>
   );
 }

@@ -15,11 +15,16 @@ interface QuestionCardProps {
   icon: IconName;
   title: string;
   details: string;
-  /** The first answer is the suggested one. */
+  /** Whether the first answer is the suggested one. */
+  hasSuggestion?: boolean;
   answers: Answer[];
 }
 
-export function QuestionCard({ answers, ...cardProps }: QuestionCardProps): ReactElement {
+export function QuestionCard({
+  answers,
+  hasSuggestion = true,
+  ...cardProps
+}: QuestionCardProps): ReactElement {
   const { runThunk, error } = useThunkRunner();
 
   return (
@@ -29,7 +34,7 @@ export function QuestionCard({ answers, ...cardProps }: QuestionCardProps): Reac
           <View key={answer.label} style={styles.answer}>
             <Button
               label={answer.label}
-              variant={index === 0 ? 'primary' : 'secondary'}
+              variant={hasSuggestion && index === 0 ? 'primary' : 'secondary'}
               isCompact
               onPress={'thunk' in answer ? () => runThunk(answer.thunk) : answer.onPress}
             />

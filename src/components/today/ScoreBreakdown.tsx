@@ -51,11 +51,15 @@ export function ScoreBreakdown({
       {clampedPoints !== 0 && (
         <ListRow label="No strength goes above 100" value={formatSigned(clampedPoints)} />
       )}
-      <ListRow label="Today" detail={RATING_BANDS[score.rating]} value={String(total)} />
+      <ListRow
+        label="Average of your strengths"
+        detail={RATING_BANDS[score.rating]}
+        value={String(total)}
+      />
       {loggedEnergy !== null && (
         <ListRow
           label={`You logged energy ${log?.energy} of 5`}
-          detail="Changes your energy score only"
+          detail={`Changes only your energy score, now ${score.energy}`}
           value={formatSigned(loggedEnergy, Number.isInteger(loggedEnergy) ? 0 : 1)}
         />
       )}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: space.gap,
     paddingLeft: space.gap,
-    paddingRight: space.tight,
+    paddingRight: space.inline,
   },
   value: { marginTop: space.tight, marginBottom: 2 },
 });

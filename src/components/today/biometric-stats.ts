@@ -15,9 +15,10 @@ export function describeHrv({ hrvMs, hrvBaseline, hrvBaselineSampleCount }: DayB
 
   const stat = { title: 'HRV', value: String(Math.round(hrvMs)), unit: 'ms' };
   if (!hrvBaseline) {
+    // Today's sample counts towards tomorrow's baseline.
     return {
       ...stat,
-      details: ['Baseline', `${hrvBaselineSampleCount} of ${MIN_BASELINE_SAMPLES} days`],
+      details: ['Baseline', `${hrvBaselineSampleCount + 1} of ${MIN_BASELINE_SAMPLES} days`],
     };
   }
   const difference = Math.round(hrvMs) - Math.round(hrvBaseline.mean);

@@ -22,9 +22,7 @@ interface ChoiceProps extends Omit<TouchableProps, 'label' | 'children' | 'style
 /** One selectable option. */
 export function Choice(props: ChoiceProps): ReactElement {
   const { text, label = text, shape = 'chip', color = 'accent', icon, ...touchableProps } = props;
-  // An option without a checked state is a button, so it is not dimmed.
-  const uncheckedColor = props.isChecked === undefined ? 'text' : 'muted';
-  const foreground = props.isChecked ? color : uncheckedColor;
+  const foreground = props.isChecked ? color : 'muted';
   const checkedStyle = { ...getTintStyle(color), borderColor: colors[color] };
 
   return (

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useServices } from '@/hooks/use-services';
+import { useAppSelector } from '@/hooks/use-store';
 import type { DateTimePickerProps } from '@/services/date-time-picker';
+import { selectCurrentDate } from '@/store/selectors';
 import { space } from '@/theme';
 
 import { AppText } from './AppText';
@@ -27,7 +29,9 @@ export function DateTimeRow({
   const { formatDate, formatTime } = useDateFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = pickerProps.mode === 'date';
-  const valueText = value && (isDate ? formatDate(value, 'short') : formatTime(value));
+  const currentYear = useAppSelector((state) => selectCurrentDate(state).slice(0, 4));
+  const dateStyle = value && value < currentYear ? 'dayMonthYear' : 'short';
+  const valueText = value && (isDate ? formatDate(value, dateStyle) : formatTime(value));
 
   function togglePicker(): void {
     // The iOS picker opens with a date selected and reports no tap on that date.

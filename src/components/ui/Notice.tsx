@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 
 const TONES = {
   info: { color: 'muted', icon: 'information-circle-outline' },
+  status: { color: 'muted', icon: 'information-circle-outline' },
   success: { color: 'positive', icon: 'checkmark-circle-outline' },
   error: { color: 'danger', icon: 'alert-circle-outline' },
 } as const satisfies Record<string, { color: ColorName; icon: IconName }>;
@@ -17,7 +18,7 @@ interface NoticeProps {
   tone?: keyof typeof TONES;
 }
 
-/** An inline message. A success or an error is announced to screen readers when it appears. */
+/** An inline message. Every tone except `info` is announced to screen readers when it appears. */
 export function Notice({ text, tone = 'info' }: NoticeProps): ReactElement {
   const { color, icon } = TONES[tone];
 
@@ -28,7 +29,7 @@ export function Notice({ text, tone = 'info' }: NoticeProps): ReactElement {
   return (
     <View
       accessible
-      role={tone === 'error' ? 'alert' : undefined}
+      role={tone === 'error' || tone === 'status' ? 'alert' : undefined}
       style={[styles.notice, getTintStyle(color)]}
     >
       <Icon name={icon} color={color} size={18} />

@@ -1,5 +1,5 @@
 import { describeDay } from '@/domain/day-summary';
-import { buildHistory, buildTrackerData } from '@test/builders';
+import { buildHistory, buildSample, buildTrackerData } from '@test/builders';
 
 import { computePatterns } from './compute-patterns';
 import { findPatternNotes } from './pattern-notes';
@@ -62,4 +62,11 @@ test.each([
   expect(listNoteKinds(buildMetricPatterns('energy', phase, direction), date)).toEqual([
     expectedKind,
   ]);
+});
+
+test('omits an HRV pattern on a day that has its own reading', () => {
+  const measured = buildTrackerData({ samples: [buildSample('2027-01-11', 'hrv_ms', 60)] });
+  const patterns = buildMetricPatterns('hrvMs', 'follicular', 'lower');
+
+  expect(findPatternNotes(patterns, describeDay(measured, '2027-01-11'))).toEqual([]);
 });

@@ -37,6 +37,10 @@ export function findPatternNotes(patterns: Patterns, day: DaySummary): PatternNo
   for (const metric of METRICS) {
     const { finding } = patterns.metrics[metric];
     if (finding.status !== 'established' || finding.pattern.phase !== position.phase) continue;
+    // A reading for the day says more than a tendency, and may contradict it.
+    if ((metric === 'hrvMs' || metric === 'sleepTotalMin') && day.biometrics[metric] !== null) {
+      continue;
+    }
 
     const { pattern } = finding;
     const expectedDirection = isPeakDay(day) ? 'higher' : 'lower';
