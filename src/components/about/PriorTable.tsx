@@ -6,12 +6,15 @@ import { AppText } from '@/components/ui/AppText';
 import { RuledList } from '@/components/ui/RuledList';
 import { DIMENSIONS, PHASES } from '@/domain/models';
 import { PHASE_PRIORS } from '@/domain/scores';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { space } from '@/theme';
 
 const VALUE_NAMES = [...DIMENSIONS, 'energy'] as const;
 const VALUE_LABELS = { ...DIMENSION_LABELS, energy: 'Energy' };
 
 export function PriorTable(): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <RuledList>
       {PHASES.map((phase) => (
@@ -21,7 +24,7 @@ export function PriorTable(): ReactElement {
           </AppText>
           <View style={styles.values}>
             {VALUE_NAMES.map((name) => (
-              <View key={name} style={styles.value}>
+              <View key={name} style={[styles.value, { width: isNarrow ? '100%' : '46%' }]}>
                 <AppText variant="small" color="muted">
                   {VALUE_LABELS[name]}
                 </AppText>
@@ -37,10 +40,8 @@ export function PriorTable(): ReactElement {
 
 const styles = StyleSheet.create({
   phase: { gap: space.tight, paddingVertical: space.gap },
-  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, rowGap: 2 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
   value: {
-    flexGrow: 1,
-    minWidth: '45%',
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: space.tight,

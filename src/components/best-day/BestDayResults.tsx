@@ -63,8 +63,8 @@ export function BestDayResults({ query }: { query: BestDayQuery }): ReactElement
         />
       )}
       <AppText variant="small" color="muted">
-        Each estimate is averaged over the dates your period might start, so it can be lower than in
-        Forecast, and less certain further ahead. You can do great work on any day.
+        Each estimate is averaged over the dates your period might start, so it can differ from
+        Forecast, and is less certain further ahead. You can do great work on any day.
       </AppText>
     </>
   );

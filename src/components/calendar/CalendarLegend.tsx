@@ -30,7 +30,7 @@ export function CalendarLegend(): ReactElement {
         </View>
       ))}
       <AppText variant="small" color="muted">
-        Letters estimate each day, from S (strongest) to A, B and C.
+        Day ratings run from S (strongest) to A, B and C.
       </AppText>
     </View>
   );

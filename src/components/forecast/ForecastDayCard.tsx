@@ -15,7 +15,7 @@ import type { ScoredDay } from '@/domain/forecast';
 import type { PatternNote } from '@/domain/patterns';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { space } from '@/theme';
+import { maxTextScales, space } from '@/theme';
 
 interface ForecastDayCardProps {
   day: ScoredDay;
@@ -64,7 +64,9 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
             <AppText variant="small" color={position.phase}>{`Day ${position.cycleDay}`}</AppText>
           </View>
           <View style={!isNarrow && styles.line}>
-            <AppText variant="small">{dimension}</AppText>
+            <AppText variant="small" maxFontSizeMultiplier={maxTextScales.heading}>
+              {dimension}
+            </AppText>
             <AppText variant="small" color="muted">
               {confidence}
             </AppText>
