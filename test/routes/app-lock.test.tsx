@@ -2,6 +2,7 @@ import { act, fireEvent } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildSnapshot, CURRENT_DATE } from '@test/builders';
+import { buildPickedFile } from '@test/fake-files';
 import {
   fillField,
   leaveAndReturn,
@@ -20,7 +21,7 @@ async function renderWithLock({ url = '/', failureCount = 0, isPasscodeSet = tru
   Object.assign(services.authentication, { failureCount, isPasscodeSet });
   const authenticateUser = jest.spyOn(services.authentication, 'authenticateUser');
   await renderApp({ url, services, records: buildSnapshot(), device: { isAppLockEnabled: true } });
-  return { authentication: services.authentication, authenticateUser };
+  return { authentication: services.authentication, files: services.files, authenticateUser };
 }
 
 function expectLocked() {
@@ -130,6 +131,22 @@ describe('return', () => {
     await pressControl('Unlock');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Long day');
+  });
+
+  it('opens the sheet for a file that was picked while locked only after the unlock', async () => {
+    const { authentication, files } = await renderWithLock({ url: '/settings' });
+    const pickedFile = buildPickedFile('date,flow\n2026-11-02,medium');
+    let closePicker = () => {};
+    files.pickFile = () => new Promise((resolve) => (closePicker = () => resolve(pickedFile)));
+    await pressControl('Import data');
+    authentication.failureCount = 1;
+
+    await leaveAndReturn();
+    await act(async () => closePicker());
+    expect(screen.queryByText('Tidemark CSV', { includeHiddenElements: true })).toBeNull();
+    await pressControl('Unlock');
+
+    expect(screen.getByText('Tidemark CSV')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from '@/components/ui/Button';
@@ -27,12 +28,18 @@ export function AppLock({ children }: PropsWithChildren): ReactElement {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
+      {/* A flattened view would reparent the screens on each lock, which closes a native modal. */}
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
         {children}
       </View>
       {isLocked && (
         <TopLayer>
-          <View style={StyleSheet.absoluteFill}>
+          {/* The layer is outside the app's native view tree, so it needs its own provider. */}
+          <SafeAreaProvider style={StyleSheet.absoluteFill}>
             <StackPage
               footer={<Button label="Unlock" icon="lock-open-outline" onPress={requestUnlock} />}
             >
@@ -42,7 +49,7 @@ export function AppLock({ children }: PropsWithChildren): ReactElement {
                 message="Unlock it the way you unlock your phone."
               />
             </StackPage>
-          </View>
+          </SafeAreaProvider>
         </TopLayer>
       )}
     </>

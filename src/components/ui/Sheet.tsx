@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntrance } from '@/hooks/use-entrance';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectIsLocked } from '@/store/app-lock';
 import { colors, durations, maxTextScales, sizes, space } from '@/theme';
 
 import { AppText } from './AppText';
@@ -22,8 +24,7 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A slide-up sheet, open while it is mounted. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+function SheetModal({ title, onClose, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const entrance = useEntrance(2 * durations.quick);
   const slideStyle = useAnimatedStyle(() => ({
@@ -65,6 +66,18 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/**
+ * A slide-up sheet, open while it is mounted. One that mounts while the app is locked opens after
+ * the unlock, because a new modal would appear above the lock screen.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isLocked = useAppSelector(selectIsLocked);
+  const [hasOpened, setHasOpened] = useState(!isLocked);
+  if (!hasOpened && !isLocked) setHasOpened(true);
+
+  return hasOpened ? <SheetModal {...props} /> : null;
 }
 
 const styles = StyleSheet.create({
