@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { MIN_DATE, toEpochMs, toLocalDate, toLocalTime } from '@/domain/dates';
 import { colors } from '@/theme';
@@ -52,6 +52,7 @@ function InlinePicker(props: DateTimePickerProps): ReactElement {
       display={IOS_DISPLAYS[mode]}
       themeVariant="dark"
       accentColor={colors.accent}
+      style={styles.inline}
       onValueChange={(_event, instant) => onChange(formatInstant(mode, instant))}
     />
   );
@@ -86,3 +87,8 @@ function DialogPicker(props: DateTimePickerProps): null {
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
   return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />;
 }
+
+const styles = StyleSheet.create({
+  // The picker sets its own width, which can exceed a card's content width.
+  inline: { alignSelf: 'center' },
+});

@@ -53,7 +53,8 @@ export const DayCell = memo(function DayCell(day: CalendarDay): ReactElement {
           day.isFertile && dayMarkStyles.fertile,
         ]}
       >
-        <View style={[styles.number, isToday && styles.today]}>
+        {/* On Android, a flattened view that gains a background loses its border radius. */}
+        <View collapsable={false} style={[styles.number, isToday && styles.today]}>
           <AppText
             variant="bodyStrong"
             color={isToday ? 'page' : 'text'}
@@ -62,7 +63,7 @@ export const DayCell = memo(function DayCell(day: CalendarDay): ReactElement {
             {Number(date.slice(8))}
           </AppText>
         </View>
-        <View style={[styles.rating, rating === 'S' && styles.topRating]}>
+        <View collapsable={false} style={[styles.rating, rating === 'S' && styles.topRating]}>
           {rating && (
             <AppText
               variant="tinyStrong"
