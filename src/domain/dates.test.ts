@@ -159,6 +159,6 @@ describe('formatting', () => {
     [true, '20:05'],
     [false, '8:05 PM'],
   ])('formats a time with uses24HourClock %s', (uses24HourClock, expected) => {
-    expect(formatTime('20:05', 'en-US', uses24HourClock)).toBe(expected);
+    expect(formatTime('20:05', uses24HourClock)).toBe(expected);
   });
 });

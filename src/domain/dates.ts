@@ -145,7 +145,8 @@ export function formatDate(date: IsoDate, style: DateStyle, locale: string): str
   return parseDate(date).toLocaleString({ ...DATE_STYLES[style], calendar: 'gregory' }, { locale });
 }
 
-export function formatTime(time: TimeOfDay, locale: string, uses24HourClock: boolean): string {
+export function formatTime(time: TimeOfDay, uses24HourClock: boolean): string {
   const format = uses24HourClock ? 'HH:mm' : 'h:mm a';
-  return DateTime.fromISO(time, { zone: 'utc', locale }).toFormat(format);
+  // For a regional locale Luxon calls formatToParts, which cuts "p.m." to "p" in Hermes on iOS.
+  return DateTime.fromISO(time, { zone: 'utc', locale: 'en' }).toFormat(format);
 }

@@ -35,7 +35,7 @@ const createDateFormatter = weakMapMemoize(
       [...new Set([startDate, endDate])]
         .map((date) => formatDateCached(date, style, locale))
         .join(' to '),
-    formatTime: (time) => formatTime(time, locale, uses24HourClock),
+    formatTime: (time) => formatTime(time, uses24HourClock),
   }),
 );
 
