@@ -18,7 +18,7 @@ import {
 } from './schemas';
 import { CYCLES_KEY, DEVICE_KEY, parseMonthKey, PROFILE_KEY } from './storage';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** The values that have one key each. */
 export interface Documents {

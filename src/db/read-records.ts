@@ -6,7 +6,12 @@ import {
   type CollectionRecords,
   type RecordSnapshot,
 } from '@/domain/models';
-import { listRecords, type DatedRecord, type MonthlyRecords } from '@/domain/monthly-records';
+import {
+  compareIds,
+  listRecords,
+  type DatedRecord,
+  type MonthlyRecords,
+} from '@/domain/monthly-records';
 
 import type { Documents } from './codec';
 import { UnreadableKeyError } from './errors';
@@ -74,9 +79,7 @@ export async function readCollections(
 }
 
 function sortRecords<T extends DatedRecord>(records: MonthlyRecords<T>): T[] {
-  return listRecords(records, Object.keys(records)).sort((first, second) =>
-    first.id < second.id ? -1 : 1,
-  );
+  return listRecords(records, Object.keys(records)).sort(compareIds);
 }
 
 /** Every readable record. Defaults stand in for an unreadable profile or history. */

@@ -3,14 +3,17 @@ import { sumSimple } from 'simple-statistics';
 import { addDays, countDaysBetween, listDates, type DateRange, type IsoDate } from './dates';
 import { describeDays, FORECAST_DAYS, type DaySummary } from './day-summary';
 import { PHASES, type Confidence, type Dimension, type Phase } from './models';
-import { estimateCycleLength, type Prediction } from './prediction';
+import {
+  estimateCycleLength,
+  MAX_HIGH_CONFIDENCE_MARGIN_DAYS,
+  type Prediction,
+} from './prediction';
 import { computeScore, PHASE_PRIORS, type ScoreAdjustments } from './scores';
 import { listTimelineDays, PROJECTION_DAYS, type CyclePosition } from './timeline';
 import type { TrackerData } from './tracker-data';
 
 // Applies when there are too few cycles for a range.
 const DEFAULT_MARGIN_DAYS = 4;
-const MAX_HIGH_CONFIDENCE_MARGIN_DAYS = 3;
 const MAX_MEDIUM_CONFIDENCE_MARGIN_DAYS = 5;
 
 export interface AveragedDay {

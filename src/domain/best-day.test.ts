@@ -159,7 +159,7 @@ describe('energy pattern', () => {
     });
   });
 
-  test('adds a window in her best phase when energy is lower in the estimated one', () => {
+  test('adds a window in the highest-energy phase when energy is lower in the estimated one', () => {
     const { windows } = findResult({}, {}, buildEnergy('ovulatory', 'lower'));
     expect(windows[2].reason).toMatchObject({ kind: 'energy_pattern', phase: 'luteal' });
   });

@@ -22,7 +22,7 @@ export interface BestDayQuery {
 export type BestDayReason =
   /** `phase` is the window's best phase for the dimension. `adjustments` are the best date's. */
   | { kind: 'estimate'; phase: Phase; adjustments: ScoreAdjustments | null }
-  /** Her energy favours `phase`. When `pattern` is `lower`, it names the phase to avoid. */
+  /** Logged energy favours `phase`. When `pattern` is `lower`, it names the phase to avoid. */
   | { kind: 'energy_pattern'; phase: Phase; pattern: PhasePattern };
 
 export interface BestDayWindow extends DateRange {

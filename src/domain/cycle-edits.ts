@@ -1,4 +1,4 @@
-import { findCycleIndex, getCycleDay } from './cycles';
+import { findCycleIndex, findOverlappingPause, getCycleDay } from './cycles';
 import { countDaysBetween, getMarginRange, isInRange, type IsoDate } from './dates';
 import type { Cycle, CycleHistory, PauseInterval } from './models';
 
@@ -20,6 +20,14 @@ export function createCycle(startDate: IsoDate): Cycle {
   };
 }
 
+export function createImportedPeriod(startDate: IsoDate): ImportedPeriod {
+  return { startDate, periodEndDate: null, isExcluded: false };
+}
+
+export function toImportedPeriod({ startDate, periodEndDate, isExcluded }: Cycle): ImportedPeriod {
+  return { startDate, periodEndDate, isExcluded };
+}
+
 export function isSamePeriod(firstStart: IsoDate, secondStart: IsoDate): boolean {
   return Math.abs(countDaysBetween(firstStart, secondStart)) <= SAME_PERIOD_DAYS;
 }
@@ -28,7 +36,7 @@ export function canEndPeriod(startDate: IsoDate, date: IsoDate): boolean {
   return date >= startDate && getCycleDay(startDate, date) <= MAX_PERIOD_END_DAY;
 }
 
-function compareStartDates(first: ImportedPeriod, second: ImportedPeriod): number {
+export function compareStartDates(first: ImportedPeriod, second: ImportedPeriod): number {
   return first.startDate < second.startDate ? -1 : 1;
 }
 
@@ -83,9 +91,7 @@ function movePauseEnd(
 export function findPauseEndedByStart(history: CycleHistory, date: IsoDate): PauseInterval | null {
   const latestStart = history.cycles.at(-1)?.startDate;
   if (latestStart && countDaysBetween(latestStart, date) <= SAME_PERIOD_DAYS) return null;
-  const containsDate = ({ startDate, endDate }: PauseInterval): boolean =>
-    startDate <= date && (endDate === null || endDate > date);
-  return history.pauseIntervals.find(containsDate) ?? null;
+  return findOverlappingPause(history, { startDate: date, endDate: date }) ?? null;
 }
 
 export function addPeriodStart(

@@ -1,6 +1,6 @@
-import { addDays, countDaysBetween, type IsoDate } from './dates';
+import { addDays, countDaysBetween, type DateRange, type IsoDate } from './dates';
 import { findDayLog, isPeriodFlow } from './day-logs';
-import type { Cycle, CycleHistory } from './models';
+import type { Cycle, CycleHistory, PauseInterval } from './models';
 import type { TrackerData } from './tracker-data';
 
 export const MIN_CYCLE_LENGTH = 15;
@@ -26,14 +26,19 @@ export function findCycleIndex(history: CycleHistory, date: IsoDate): number {
   return history.cycles.findLastIndex((cycle) => cycle.startDate <= date);
 }
 
-function overlapsPause(history: CycleHistory, startDate: IsoDate, endDate: IsoDate): boolean {
-  return history.pauseIntervals.some(
-    (pause) => pause.startDate <= endDate && (pause.endDate === null || pause.endDate > startDate),
+/** The first pause that includes a date of `range`. */
+export function findOverlappingPause(
+  history: CycleHistory,
+  range: DateRange,
+): PauseInterval | undefined {
+  return history.pauseIntervals.find(
+    ({ startDate, endDate }) =>
+      startDate <= range.endDate && (endDate === null || endDate > range.startDate),
   );
 }
 
 export function isDatePaused(history: CycleHistory, date: IsoDate): boolean {
-  return overlapsPause(history, date, date);
+  return findOverlappingPause(history, { startDate: date, endDate: date }) !== undefined;
 }
 
 /**
@@ -61,8 +66,9 @@ export function getCompletedCycle(history: CycleHistory, index: number): Complet
 
   const endDate = addDays(nextCycle.startDate, -1);
   const lengthDays = countDaysBetween(cycle.startDate, nextCycle.startDate);
+  const range = { startDate: cycle.startDate, endDate };
   let exclusionReason: ExclusionReason | null = null;
-  if (overlapsPause(history, cycle.startDate, endDate)) exclusionReason = 'pause';
+  if (findOverlappingPause(history, range)) exclusionReason = 'pause';
   else if (cycle.isExcluded) exclusionReason = 'user';
   else if (lengthDays < MIN_CYCLE_LENGTH || lengthDays > MAX_CYCLE_LENGTH) {
     exclusionReason = 'length';
@@ -93,6 +99,11 @@ export function listCompletedCycles(
 
 export function isCycleCounted(cycle: CompletedCycle): boolean {
   return cycle.exclusionReason === null;
+}
+
+/** Like `isCycleCounted`, but also true for a cycle that only its length excludes. */
+export function isCycleCountedOrOutlier(cycle: CompletedCycle): boolean {
+  return isCycleCounted(cycle) || cycle.exclusionReason === 'length';
 }
 
 /** The logged length, or `typicalPeriodLen` extended by the flow days that directly follow. */

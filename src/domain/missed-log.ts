@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 
-import { listCompletedCycles, type CompletedCycle } from './cycles';
+import { isCycleCountedOrOutlier, listCompletedCycles, type CompletedCycle } from './cycles';
 import { addDays, type IsoDate } from './dates';
 import type { CycleHistory } from './models';
 import { PREDICTION_CYCLE_COUNT } from './prediction';
@@ -21,7 +21,7 @@ export interface MissedLog {
 export function findMissedLog(history: CycleHistory): MissedLog | null {
   const cycles = listCompletedCycles(history, {
     limit: MEDIAN_CYCLE_COUNT,
-    filter: ({ exclusionReason }) => exclusionReason === null || exclusionReason === 'length',
+    filter: isCycleCountedOrOutlier,
   });
   if (cycles.length < MIN_COMPLETED_CYCLES) return null;
 

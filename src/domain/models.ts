@@ -12,8 +12,7 @@ export const DIMENSIONS = [
 ] as const;
 export type Dimension = (typeof DIMENSIONS)[number];
 
-export const RATINGS = ['S', 'A', 'B', 'C'] as const;
-export type Rating = (typeof RATINGS)[number];
+export type Rating = 'S' | 'A' | 'B' | 'C';
 
 export type Confidence = 'low' | 'medium' | 'high';
 

@@ -11,6 +11,10 @@ export type RecordsById<T> = Readonly<Record<string, T>>;
 /** A collection partitioned by month, so that a lookup does not depend on the history's length. */
 export type MonthlyRecords<T> = Readonly<Record<IsoMonth, RecordsById<T>>>;
 
+export function compareIds(first: DatedRecord, second: DatedRecord): number {
+  return first.id < second.id ? -1 : 1;
+}
+
 export function findRecord<T>(records: MonthlyRecords<T>, date: IsoDate, id: string): T | null {
   return records[getMonth(date)]?.[id] ?? null;
 }

@@ -1,11 +1,11 @@
 import { mean, median } from 'simple-statistics';
 
-import { listCompletedCycles, type CompletedCycle } from './cycles';
+import { isCycleCountedOrOutlier, listCompletedCycles, type CompletedCycle } from './cycles';
 import { getMarginRange, addDays, isInRange, type DateRange, type IsoDate } from './dates';
 import type { CycleDefaults, CycleHistory } from './models';
 import { estimateCycleLength } from './prediction';
 
-export const RECORD_CYCLE_COUNT = 12;
+const RECORD_CYCLE_COUNT = 12;
 
 /** The prediction of the period that ended one cycle, from the cycles before it. */
 export interface PastPrediction {
@@ -69,7 +69,7 @@ export function computePredictionRecord(
   const predictions = listCompletedCycles(history, {
     limit: RECORD_CYCLE_COUNT,
     // A very short or long cycle stays in the record: omitting it would hide the largest errors.
-    filter: ({ exclusionReason }) => exclusionReason === null || exclusionReason === 'length',
+    filter: isCycleCountedOrOutlier,
   }).map((cycle) => replayPrediction(defaults, history, cycle));
   return { predictions, ...computePredictionTotals(predictions) };
 }

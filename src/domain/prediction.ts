@@ -16,7 +16,7 @@ export const MIN_LIKELY_RANGE_CYCLES = 3;
 const MAX_REGULAR_SD = 7;
 const DEFAULT_SD = 4;
 const MIN_MARGIN_DAYS = 2;
-const MAX_HIGH_CONFIDENCE_MARGIN_DAYS = 3;
+export const MAX_HIGH_CONFIDENCE_MARGIN_DAYS = 3;
 
 export interface LengthEstimate {
   lengthDays: number;

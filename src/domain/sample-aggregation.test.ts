@@ -26,7 +26,7 @@ function buildSleep(start, end, stage, { origin = 'watch', timeZone = 'utc' } = 
   return { sourceId, startMs: toMs(start, timeZone), endMs: toMs(end, timeZone), stage, origin };
 }
 
-function aggregate(readings, options = {}) {
+function aggregateWithDefaults(readings, options = {}) {
   return aggregateReadings(
     { hrv: [], temperature: [], sleep: [], ...readings },
     { store: 'healthkit', range: RANGE, timeZone: 'utc', ...options },
@@ -34,17 +34,19 @@ function aggregate(readings, options = {}) {
 }
 
 function getValuesById(readings, options) {
-  return Object.fromEntries(aggregate(readings, options).map(({ id, value }) => [id, value]));
+  return Object.fromEntries(
+    aggregateWithDefaults(readings, options).map(({ id, value }) => [id, value]),
+  );
 }
 
 test('returns no samples for no readings', () => {
-  expect(aggregate({})).toEqual([]);
+  expect(aggregateWithDefaults({})).toEqual([]);
 });
 
 test('records the store and the id of the earliest reading', () => {
   const hrv = [buildHrv('11 06:00', 60), buildHrv('11 02:00', 40)];
 
-  expect(aggregate({ hrv }, { store: 'health_connect' })).toEqual([
+  expect(aggregateWithDefaults({ hrv }, { store: 'health_connect' })).toEqual([
     {
       id: '2027-01-11:hrv_ms',
       date: '2027-01-11',
@@ -58,7 +60,7 @@ test('records the store and the id of the earliest reading', () => {
 
 test('omits dates outside the range', () => {
   expect(
-    aggregate({
+    aggregateWithDefaults({
       hrv: [buildHrv('09 23:59', 50), buildHrv('12 00:00', 50)],
       temperature: [buildTemperature('08 23:00', '09 07:00', 35)],
       sleep: [buildSleep('11 20:00', '12 07:00', 'asleep')],
@@ -87,7 +89,7 @@ test('returns finite samples with unique ascending ids for arbitrary readings', 
 
   fc.assert(
     fc.property(readings, (input) => {
-      const samples = aggregate(input);
+      const samples = aggregateWithDefaults(input);
       const ids = samples.map(({ id }) => id);
       expect(ids).toEqual([...new Set(ids)].sort());
       expect(samples.filter(({ value }) => !Number.isFinite(value))).toEqual([]);
@@ -103,7 +105,7 @@ test('resolves the time zone per date and not per reading', () => {
   const toEpochMs = jest.spyOn(dates, 'toEpochMs');
   const toLocalDate = jest.spyOn(dates, 'toLocalDate');
 
-  aggregate({ hrv });
+  aggregateWithDefaults({ hrv });
 
   expect(toEpochMs.mock.calls.length + toLocalDate.mock.calls.length).toBeLessThan(20);
   jest.restoreAllMocks();
@@ -160,7 +162,9 @@ describe('temperature', () => {
   });
 
   test('drops a short daytime reading', () => {
-    expect(aggregate({ temperature: [buildTemperature('11 14:00', '11 14:30', -3)] })).toEqual([]);
+    expect(
+      aggregateWithDefaults({ temperature: [buildTemperature('11 14:00', '11 14:30', -3)] }),
+    ).toEqual([]);
   });
 
   test('keeps a reading that spans a daytime sleep', () => {
@@ -170,7 +174,9 @@ describe('temperature', () => {
   });
 
   test('drops a non-finite reading', () => {
-    expect(aggregate({ temperature: [buildTemperature('10 23:00', '11 07:00', NaN)] })).toEqual([]);
+    expect(
+      aggregateWithDefaults({ temperature: [buildTemperature('10 23:00', '11 07:00', NaN)] }),
+    ).toEqual([]);
   });
 });
 
@@ -218,11 +224,15 @@ describe('sleep', () => {
   });
 
   test('returns no sample for in-bed time alone', () => {
-    expect(aggregate({ sleep: [buildSleep('10 22:00', '11 08:00', 'awake')] })).toEqual([]);
+    expect(aggregateWithDefaults({ sleep: [buildSleep('10 22:00', '11 08:00', 'awake')] })).toEqual(
+      [],
+    );
   });
 
   test('drops an interval that ends before it starts', () => {
-    expect(aggregate({ sleep: [buildSleep('11 07:00', '11 01:00', 'asleep')] })).toEqual([]);
+    expect(
+      aggregateWithDefaults({ sleep: [buildSleep('11 07:00', '11 01:00', 'asleep')] }),
+    ).toEqual([]);
   });
 
   test('counts overlapping intervals once', () => {
@@ -284,7 +294,9 @@ describe('sleep', () => {
   });
 
   test('returns no sample for a nap alone', () => {
-    expect(aggregate({ sleep: [buildSleep('11 14:00', '11 15:00', 'asleep')] })).toEqual([]);
+    expect(
+      aggregateWithDefaults({ sleep: [buildSleep('11 14:00', '11 15:00', 'asleep')] }),
+    ).toEqual([]);
   });
 
   test('counts a long daytime sleep', () => {

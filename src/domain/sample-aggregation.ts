@@ -28,7 +28,7 @@ function normalizeReadings<Reading extends { sourceId: string; startMs: number }
   readings: readonly Reading[],
 ): Reading[] {
   const readingsById = new Map(readings.map((reading) => [reading.sourceId, reading]));
-  return [...readingsById.values()].sort((a, b) => a.startMs - b.startMs);
+  return [...readingsById.values()].sort((first, second) => first.startMs - second.startMs);
 }
 
 function aggregateHrv(readings: readonly HrvReading[], day: LocalDay): DailyValue[] {

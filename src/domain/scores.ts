@@ -42,9 +42,9 @@ export const PHASE_PRIORS: Record<Phase, ScoreValues> = {
 };
 
 export const RATING_THRESHOLDS = { S: 80, A: 65, B: 50 } as const;
-export const SHORT_SLEEP_MIN = 360;
-export const SHORT_SLEEP_ADJUSTMENT = -10;
-export const MAX_HRV_ADJUSTMENT = 15;
+const SHORT_SLEEP_MIN = 360;
+const SHORT_SLEEP_ADJUSTMENT = -10;
+const MAX_HRV_ADJUSTMENT = 15;
 const HRV_POINTS_PER_SD = 5;
 const POINTS_PER_ENERGY_STEP = 2.5;
 

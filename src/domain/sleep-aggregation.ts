@@ -85,6 +85,10 @@ export function selectNight(
   const origins = new Set(nightSessions.map((session) => session.origin));
   const [preferredNight] = [...origins]
     .map((origin) => createNight(nightSessions.filter((session) => session.origin === origin)))
-    .sort((a, b) => Number(b.hasStages) - Number(a.hasStages) || b.totalMinutes - a.totalMinutes);
+    .sort(
+      (first, second) =>
+        Number(second.hasStages) - Number(first.hasStages) ||
+        second.totalMinutes - first.totalMinutes,
+    );
   return preferredNight;
 }

@@ -1,4 +1,4 @@
-import { importPeriods, type ImportedPeriod } from '@/domain/cycle-edits';
+import { importPeriods, toImportedPeriod, type ImportedPeriod } from '@/domain/cycle-edits';
 import type { DateRange } from '@/domain/dates';
 import { findDayLog } from '@/domain/day-logs';
 import type { CycleHistory, DayLog } from '@/domain/models';
@@ -36,7 +36,7 @@ export function planImport(
   const existingStarts = new Set(history.cycles.map(({ startDate }) => startDate));
   const newPeriods = importPeriods(history, file.periods)
     .cycles.filter(({ startDate }) => !existingStarts.has(startDate))
-    .map(({ startDate, periodEndDate, isExcluded }) => ({ startDate, periodEndDate, isExcluded }));
+    .map(toImportedPeriod);
   const newDays = file.days.filter(({ date }) => findDayLog(dayLogs, date) === null);
 
   return {

@@ -1,4 +1,4 @@
-import type { ImportedPeriod } from '@/domain/cycle-edits';
+import { createImportedPeriod, type ImportedPeriod } from '@/domain/cycle-edits';
 import { countDaysBetween } from '@/domain/dates';
 import { isPeriodFlow } from '@/domain/day-logs';
 
@@ -17,5 +17,5 @@ export function inferPeriods(days: readonly ImportedDay[]): ImportedPeriod[] {
       const previousDate = flowDates[index - 1];
       return previousDate === undefined || countDaysBetween(previousDate, date) > LOOKBACK_DAYS;
     })
-    .map((startDate) => ({ startDate, periodEndDate: null, isExcluded: false }));
+    .map(createImportedPeriod);
 }

@@ -4,6 +4,7 @@ import { createCycle } from '@/domain/cycle-edits';
 import { addDays, toTimestamp } from '@/domain/dates';
 import { DAY_LOG_FIELD_NAMES, isDayLogEmpty } from '@/domain/day-logs';
 import { ACTION_CATEGORIES, FLOWS, HEALTH_STORE_NAMES, SAMPLE_KINDS } from '@/domain/models';
+import { compareIds } from '@/domain/monthly-records';
 import { getSampleId } from '@/domain/sample-id';
 
 import { parseImportFile } from './parse-import-file';
@@ -18,7 +19,7 @@ const createCollection = (model, getId) =>
   fc
     .uniqueArray(createRecord(model), { selector: getId })
     .map((records) => records.map((record) => ({ id: getId(record), ...record })))
-    .map((records) => records.sort((first, second) => (first.id < second.id ? -1 : 1)));
+    .map((records) => records.sort(compareIds));
 
 const date = fc.nat(90).map((dayCount) => addDays(currentDate, -dayCount));
 const timestamp = fc.integer({ min: 0, max: 2e12 }).map(toTimestamp);

@@ -22,7 +22,7 @@ function toFlag(value: boolean | undefined): Cell {
   return value ? 'yes' : null;
 }
 
-function roundTo(value: number | null, decimalCount: number): Cell {
+function roundValue(value: number | null, decimalCount: number): Cell {
   return value === null ? null : Number(value.toFixed(decimalCount));
 }
 
@@ -48,12 +48,12 @@ const COLUMNS: Record<string, (day: CsvDay) => Cell> = {
   energy_score: ({ score }) => score?.energy,
   rating: ({ score }) => score?.rating,
   quiet_mode: (day) => toFlag(day.isQuietMode),
-  hrv_ms: ({ biometrics }) => roundTo(biometrics.hrvMs, 1),
-  sleep_total_min: ({ biometrics }) => roundTo(biometrics.sleepTotalMin, 0),
-  sleep_deep_min: ({ biometrics }) => roundTo(biometrics.sleepDeepMin, 0),
-  sleep_rem_min: ({ biometrics }) => roundTo(biometrics.sleepRemMin, 0),
-  temperature_c: ({ biometrics }) => roundTo(biometrics.temperatureC, 2),
-  temperature_deviation_c: ({ biometrics }) => roundTo(biometrics.temperatureDeviationC, 2),
+  hrv_ms: ({ biometrics }) => roundValue(biometrics.hrvMs, 1),
+  sleep_total_min: ({ biometrics }) => roundValue(biometrics.sleepTotalMin, 0),
+  sleep_deep_min: ({ biometrics }) => roundValue(biometrics.sleepDeepMin, 0),
+  sleep_rem_min: ({ biometrics }) => roundValue(biometrics.sleepRemMin, 0),
+  temperature_c: ({ biometrics }) => roundValue(biometrics.temperatureC, 2),
+  temperature_deviation_c: ({ biometrics }) => roundValue(biometrics.temperatureDeviationC, 2),
 };
 
 /** A record can be later than `currentDate` after westward travel, and is exported too. */

@@ -1,8 +1,8 @@
 import {
+  findOverlappingPause,
   getCycleDay,
   getPeriodLength,
   isCycleCounted,
-  isDatePaused,
   listCompletedCycles,
   MAX_CYCLE_LENGTH,
 } from '@/domain/cycles';
@@ -40,7 +40,7 @@ function findCycleInProgress(history: CycleHistory, currentDate: IsoDate): Selec
   if (getCycleDay(cycle.startDate, currentDate) > MAX_CYCLE_LENGTH) return null;
 
   const selected = { ...cycle, endDate: currentDate, isCompleted: false };
-  return listDates(selected).some((date) => isDatePaused(history, date)) ? null : selected;
+  return findOverlappingPause(history, selected) ? null : selected;
 }
 
 /** Oldest first. The cycle in progress is included only with fewer than six completed ones. */

@@ -11,7 +11,7 @@ import {
 } from './types';
 
 export type PatternNote =
-  /** Her energy is lower on a day rated S or A, or higher on a day rated B or C. */
+  /** Logged energy is lower on a day rated S or A, or higher on a day rated B or C. */
   | { kind: 'energy_disagreement'; pattern: PhasePattern }
   | { kind: 'symptom'; symptom: string; pattern: SymptomPattern }
   | { kind: 'metric'; metric: Metric; pattern: PhasePattern };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ImportedPeriod } from '@/domain/cycle-edits';
+import { compareStartDates, type ImportedPeriod } from '@/domain/cycle-edits';
 import type { IsoDate } from '@/domain/dates';
 import type { ImportedRecords } from '@/import-export/import-types';
 import {
@@ -38,8 +38,6 @@ export function readFlo(json: unknown, currentDate: IsoDate): ImportedRecords | 
   }
   const { values, skippedRows } = readRows(cycles, (entry) => readPeriod(entry, currentDate));
   const periodsByStart = new Map(values.map((period) => [period.startDate, period]));
-  const periods = [...periodsByStart.values()].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
-  );
+  const periods = [...periodsByStart.values()].sort(compareStartDates);
   return { periods, days: [], skippedRows };
 }

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { COLLECTION_SCHEMAS, cycleHistorySchema, profileSchema } from '@/db/schemas';
+import { getActionLogId } from '@/domain/actions';
+import { toImportedPeriod } from '@/domain/cycle-edits';
 import { isDayLogEmpty } from '@/domain/day-logs';
 import type { CollectionName, CollectionRecords, RecordSnapshot } from '@/domain/models';
+import { compareIds } from '@/domain/monthly-records';
 import { getSampleId } from '@/domain/sample-id';
 import { ImportFileError } from '@/import-export/import-failures';
 import type { ParsedBackupFile } from '@/import-export/import-types';
@@ -56,7 +59,7 @@ function readCollection<Name extends CollectionName>(
   if (new Set(records.map(({ id }) => id)).size < records.length) {
     throw new ImportFileError('invalid-backup');
   }
-  return records.sort((first, second) => (first.id < second.id ? -1 : 1));
+  return records.sort(compareIds);
 }
 
 /** Returns null when `json` has another format. */
@@ -75,7 +78,9 @@ export function readBackup(json: unknown): ParsedBackupFile | null {
     history: backup.history,
     dayLogs: readCollection(backup, 'dayLogs', (log) => log.date),
     samples: readCollection(backup, 'samples', (sample) => getSampleId(sample.kind, sample.date)),
-    actionLogs: readCollection(backup, 'actionLogs', (log) => `${log.date}:${log.templateId}`),
+    actionLogs: readCollection(backup, 'actionLogs', (log) =>
+      getActionLogId(log.date, log.templateId),
+    ),
     sessions: readCollection(backup, 'sessions', (session) => session.startedAt),
   };
   const { cycles } = snapshot.history;
@@ -86,11 +91,7 @@ export function readBackup(json: unknown): ParsedBackupFile | null {
     createdAt: backup.createdAt,
     snapshot,
     periodStarts: cycles.map(({ startDate }) => startDate),
-    periods: cycles.map(({ startDate, periodEndDate, isExcluded }) => ({
-      startDate,
-      periodEndDate,
-      isExcluded,
-    })),
+    periods: cycles.map(toImportedPeriod),
     days: snapshot.dayLogs
       .filter((log) => !isDayLogEmpty(log))
       .map(({ date, flow, symptoms, mood, energy, sleepFelt, notes, anomaly }) => ({

@@ -1,4 +1,4 @@
-import type { ImportedPeriod } from '@/domain/cycle-edits';
+import { createImportedPeriod, type ImportedPeriod } from '@/domain/cycle-edits';
 import type { IsoDate } from '@/domain/dates';
 import { FLOWS, LIMITS, type Flow } from '@/domain/models';
 import {
@@ -64,7 +64,7 @@ function buildPeriods(days: readonly FlaggedDay[], startDates: Set<IsoDate>): Im
 
   for (const date of [...new Set([...startDates, ...endDates, ...excludedDates])].sort()) {
     if (startDates.has(date)) {
-      periods.push({ startDate: date, periodEndDate: null, isExcluded: false });
+      periods.push(createImportedPeriod(date));
     }
     const period = periods.at(-1);
     if (period) {
