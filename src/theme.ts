@@ -33,7 +33,7 @@ export function applyOpacity(color: ColorName, opacity: number): string {
   return `${colors[color]}${alpha.padStart(2, '0')}`;
 }
 
-export const TINT_FILL_OPACITY = 0.12;
+const TINT_FILL_OPACITY = 0.12;
 const TINT_BORDER_OPACITY = 0.33;
 
 /** The fill and border of a tinted panel. */

@@ -10,7 +10,7 @@ import { createTestServices, seedStorage, type TestServices } from '@test/test-s
 export const REGULAR_LENGTHS = [28, 28, 28];
 export const HEALTH_CONNECTED = { isHealthSyncEnabled: true, isHistoryOfferAnswered: true };
 
-/** Launches at `url` as an onboarded user. By default it is cycle day 11 of her only cycle. */
+/** Launches at `url` as an onboarded user. By default it is cycle day 11 of the only cycle. */
 export function renderRoute(url: string, records: Partial<RecordSnapshot> = {}) {
   return renderApp({ url, records: buildSnapshot(records) });
 }

@@ -13,7 +13,7 @@ import { CURRENT_DATE } from './builders';
 import { createFakeFiles } from './fake-files';
 import { createInMemoryStorage } from './in-memory-storage';
 
-export const START_TIME_MS = Date.parse(`${CURRENT_DATE}T09:41:00Z`);
+const START_TIME_MS = Date.parse(`${CURRENT_DATE}T09:41:00Z`);
 
 /** Fakes of every service. A test changes their fields to simulate the device. */
 export function createTestServices(storage = createInMemoryStorage()) {

@@ -27,7 +27,7 @@ function createPause(
   return { pauseIntervals: [{ startDate: addDays(currentDate, -startDaysAgo), endDate }] };
 }
 
-/** Her energy is lowest in the ovulatory phase, which has the highest ratings. */
+/** Logged energy is lowest in the ovulatory phase, which has the highest ratings. */
 function createEnergyDisagreement(currentDate: IsoDate): ScenarioSetup {
   const records = generateRecords({
     currentDate,

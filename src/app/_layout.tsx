@@ -11,7 +11,11 @@ import { useEffect, type ReactElement } from 'react';
 import { AppLock } from '@/components/shell/AppLock';
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectLaunchStatus, selectUnreadableKeys } from '@/store/selectors';
+import {
+  selectAreRecordsLoaded,
+  selectHasUnreadableData,
+  selectLaunchStatus,
+} from '@/store/selectors';
 import { colors } from '@/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -28,8 +32,9 @@ const SLIDE_UP = { animation: 'slide_from_bottom', gestureDirection: 'vertical' 
 export default function RootLayout(): ReactElement | null {
   useAppLifecycle();
   const status = useAppSelector(selectLaunchStatus);
-  const hasUnreadableData = useAppSelector((state) => selectUnreadableKeys(state).length > 0);
-  const needsRecovery = hasUnreadableData || (status !== 'ready' && status !== 'onboarding');
+  const hasUnreadableData = useAppSelector(selectHasUnreadableData);
+  const areRecordsLoaded = useAppSelector(selectAreRecordsLoaded);
+  const needsRecovery = hasUnreadableData || !areRecordsLoaded;
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const canRender = status !== 'loading' && (areFontsLoaded || fontError !== null);
 

@@ -10,14 +10,14 @@ export const selectIsLocked = (state: RootState): boolean =>
 
 export function unlockApp(): AppThunk {
   return async (dispatch, _getState, { authentication }) => {
-    // Without a passcode nobody can authenticate, and the user must keep access to her data.
+    // Without a passcode nobody can authenticate, and the user must keep access to the data.
     const isAuthenticated =
       !(await authentication.hasPasscode()) || (await authentication.authenticateUser());
     dispatch(runtimeChanged({ isAuthenticated }));
   };
 }
 
-/** Turning the lock on authenticates first, which proves that she can unlock it later. */
+/** Turning the lock on authenticates first, which proves that the user can unlock it later. */
 export function setAppLockEnabled(isAppLockEnabled: boolean): AppThunk<AppLockOutcome> {
   return async (dispatch, _getState, { authentication }) => {
     if (isAppLockEnabled) {

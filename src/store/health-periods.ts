@@ -1,11 +1,11 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { CYCLES_KEY } from '@/db/storage';
-import { importPeriods, isSamePeriod, type ImportedPeriod } from '@/domain/cycle-edits';
+import { createImportedPeriod, importPeriods, isSamePeriod } from '@/domain/cycle-edits';
 import { addDays, type IsoDate } from '@/domain/dates';
 import type { AppServices } from '@/services/app-services';
 
-import { limitHealthCall, PERIOD_HISTORY_DAYS, readOtherAppStarts } from './health-reads';
+import { applyHealthTimeout, PERIOD_HISTORY_DAYS, readOtherAppStarts } from './health-reads';
 import { runtimeChanged } from './runtime-slice';
 import {
   selectCurrentDate,
@@ -18,10 +18,6 @@ import { updateDeviceSettings, updateDocument, writeRecords } from './write-reco
 
 /** One queue per store, because each change of the history and each sync starts an export. */
 const exportQueues = new WeakMap<AppServices, LimitFunction>();
-
-function toImportedPeriod(startDate: IsoDate): ImportedPeriod {
-  return { startDate, periodEndDate: null, isExcluded: false };
-}
 
 function markExported(date: IsoDate, isExported: boolean): AppThunk {
   return updateDocument('device', (device) => {
@@ -60,9 +56,9 @@ function runExportSteps(): AppThunk {
     // Each step reads the state anew, because the user can edit or turn sync off meanwhile.
     for (let step = findExportStep(getState()); step; step = findExportStep(getState())) {
       const { date, isRemoval } = step;
-      if (isRemoval) await limitHealthCall(healthStore.deletePeriodStart(date));
+      if (isRemoval) await applyHealthTimeout(healthStore.deletePeriodStart(date));
       else if (!otherAppStarts.some((start) => isSamePeriod(start, date))) {
-        await limitHealthCall(healthStore.writePeriodStart(date));
+        await applyHealthTimeout(healthStore.writePeriodStart(date));
       }
       await dispatch(markExported(date, !isRemoval));
     }
@@ -90,7 +86,7 @@ export function findHistoryOffer(): AppThunk {
     if (!starts || !isOfferOpen()) return;
 
     const history = selectHistory(getState());
-    const offeredPeriodStarts = importPeriods(history, starts.map(toImportedPeriod))
+    const offeredPeriodStarts = importPeriods(history, starts.map(createImportedPeriod))
       .cycles.filter((cycle) => !history.cycles.includes(cycle))
       .map((cycle) => cycle.startDate);
     dispatch(runtimeChanged({ offeredPeriodStarts }));
@@ -102,7 +98,7 @@ export function findHistoryOffer(): AppThunk {
 
 export function answerHistoryOffer(isAccepted: boolean): AppThunk {
   return async (dispatch, getState) => {
-    const periods = getState().runtime.offeredPeriodStarts.map(toImportedPeriod);
+    const periods = getState().runtime.offeredPeriodStarts.map(createImportedPeriod);
     await dispatch(
       writeRecords(async (writer) => {
         if (isAccepted) {

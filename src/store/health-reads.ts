@@ -3,11 +3,11 @@ import pTimeout from 'p-timeout';
 import { toEpochMs, addDays, type IsoDate } from '@/domain/dates';
 import type { AppServices } from '@/services/app-services';
 
-export const HEALTH_TIMEOUT_MS = 5_000;
+const HEALTH_TIMEOUT_MS = 5_000;
 /** How far back period starts are exchanged with the health store. */
 export const PERIOD_HISTORY_DAYS = 730;
 
-export function limitHealthCall<T>(call: Promise<T>): Promise<T> {
+export function applyHealthTimeout<T>(call: Promise<T>): Promise<T> {
   return pTimeout(call, { milliseconds: HEALTH_TIMEOUT_MS });
 }
 
@@ -17,7 +17,7 @@ export async function tryHealthRead<T>(
   read: () => Promise<T>,
 ): Promise<T | null> {
   try {
-    return await limitHealthCall(read());
+    return await applyHealthTimeout(read());
   } catch (error) {
     logError(error);
     return null;

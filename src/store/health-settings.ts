@@ -8,7 +8,7 @@ import { runtimeChanged } from './runtime-slice';
 import {
   selectAreDeviceSettingsLoaded,
   selectCurrentDate,
-  selectDeviceSettings,
+  selectIsHealthSyncEnabled,
 } from './selectors';
 import type { AppThunk } from './types';
 import { updateDeviceSettings, updateDocument, writeRecords } from './write-records';
@@ -30,7 +30,7 @@ export function requestHealthAccess(): AppThunk<HealthAccessResult> {
 export function applyBackgroundRefresh(): AppThunk {
   return async (_dispatch, getState, { backgroundRefresh }) => {
     if (!selectAreDeviceSettingsLoaded(getState())) return;
-    await backgroundRefresh.setEnabled(selectDeviceSettings(getState()).isHealthSyncEnabled);
+    await backgroundRefresh.setEnabled(selectIsHealthSyncEnabled(getState()));
   };
 }
 

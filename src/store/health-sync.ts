@@ -16,7 +16,7 @@ import { exportPeriodStarts, findHistoryOffer } from './health-periods';
 import { tryHealthRead } from './health-reads';
 import { runLogged } from './run-logged';
 import { runtimeChanged } from './runtime-slice';
-import { selectCurrentDate, selectDeviceSettings } from './selectors';
+import { selectCurrentDate, selectIsHealthSyncEnabled } from './selectors';
 import type { AppThunk } from './types';
 import { writeRecords, type RecordWriter } from './write-records';
 
@@ -99,7 +99,7 @@ function syncSamples(): AppThunk {
       await dispatch(writeRecords(storeSamples));
       isSaved = true;
     } finally {
-      if (selectDeviceSettings(getState()).isHealthSyncEnabled && !isSuperseded()) {
+      if (selectIsHealthSyncEnabled(getState()) && !isSuperseded()) {
         const dayCount = new Set(samples.map((sample) => sample.date)).size;
         dispatch(runtimeChanged({ syncResult: { dayCount, failedKinds, isSaved } }));
       }
@@ -110,7 +110,7 @@ function syncSamples(): AppThunk {
 /** Never rejects and never prompts. The outcome is `runtime.syncResult`. */
 export function syncHealth(): AppThunk {
   return async (dispatch, getState) => {
-    if (!selectDeviceSettings(getState()).isHealthSyncEnabled) return;
+    if (!selectIsHealthSyncEnabled(getState())) return;
     const steps = [syncSamples(), findHistoryOffer(), exportPeriodStarts()];
     await Promise.all(steps.map((step) => dispatch(runLogged(step))));
   };

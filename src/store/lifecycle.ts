@@ -9,10 +9,11 @@ import { applyReminder } from './reminders';
 import { runLogged } from './run-logged';
 import { runtimeChanged } from './runtime-slice';
 import {
+  selectAreRecordsLoaded,
   selectCurrentDate,
+  selectHasUnreadableData,
   selectLaunchStatus,
   selectRegion,
-  selectUnreadableKeys,
 } from './selectors';
 import type { AppThunk } from './types';
 import { publishSummary, receiveWatchMessages } from './watch';
@@ -45,10 +46,10 @@ function clearWatchData(): AppThunk {
  */
 function reconcileDevice(): AppThunk {
   return async (dispatch, getState) => {
-    const status = selectLaunchStatus(getState());
-    if (status !== 'ready' && status !== 'onboarding') return;
+    if (!selectAreRecordsLoaded(getState())) return;
     const steps = [applyReminder(), applyBackgroundRefresh()];
-    if (status === 'ready') steps.push(receiveWatchMessages(), syncHealth());
+    const isReady = selectLaunchStatus(getState()) === 'ready';
+    if (isReady) steps.push(receiveWatchMessages(), syncHealth());
     else steps.push(clearWatchData());
     await Promise.all(steps.map((step) => dispatch(runLogged(step))));
   };
@@ -68,9 +69,8 @@ export function launchApp(): AppThunk {
 function refreshRecords(): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(refreshCurrentDate());
-    const status = selectLaunchStatus(getState());
-    const isLoaded = status === 'ready' || status === 'onboarding';
-    if (!isLoaded || selectUnreadableKeys(getState()).length > 0) await dispatch(loadRecords());
+    const isLoaded = selectAreRecordsLoaded(getState());
+    if (!isLoaded || selectHasUnreadableData(getState())) await dispatch(loadRecords());
   };
 }
 

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { addDays, toTimestamp } from '@/domain/dates';
 import { DEFAULT_DEVICE_SETTINGS } from '@/domain/defaults';
 import { FLOWS, SAMPLE_KINDS } from '@/domain/models';
+import { compareIds } from '@/domain/monthly-records';
 import {
   buildDayLog,
   buildHistory,
@@ -43,7 +44,7 @@ async function restoreText(services, text) {
 const createCollection = (records) =>
   fc
     .uniqueArray(records, { selector: (record) => record.id })
-    .map((items) => items.sort((first, second) => (first.id < second.id ? -1 : 1)));
+    .map((items) => items.sort(compareIds));
 
 const dates = fc.nat(1_500).map((dayCount) => addDays(CURRENT_DATE, -dayCount));
 const userTexts = fc.string({ unit: 'binary' });

@@ -36,11 +36,20 @@ export const selectUnreadableKeys = (state: RootState): string[] => state.record
 export const selectCurrentDate = (state: RootState): IsoDate => state.runtime.currentDate;
 export const selectRegion = (state: RootState): RegionSettings => state.runtime.region;
 
+export const selectHasUnreadableData = (state: RootState): boolean =>
+  selectUnreadableKeys(state).length > 0;
+export const selectIsHealthSyncEnabled = (state: RootState): boolean =>
+  selectDeviceSettings(state).isHealthSyncEnabled;
+
+/** False during the first load and after a load that failed. */
+export function selectAreRecordsLoaded(state: RootState): boolean {
+  const status = selectLaunchStatus(state);
+  return status === 'ready' || status === 'onboarding';
+}
+
 /** False while defaults stand in for device settings that could not be read. */
 export function selectAreDeviceSettingsLoaded(state: RootState): boolean {
-  const status = selectLaunchStatus(state);
-  const isLoaded = status === 'ready' || status === 'onboarding';
-  return isLoaded && !selectUnreadableKeys(state).includes(DEVICE_KEY);
+  return selectAreRecordsLoaded(state) && !selectUnreadableKeys(state).includes(DEVICE_KEY);
 }
 
 export const selectTrackerData = createSelector(

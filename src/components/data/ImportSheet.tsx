@@ -48,7 +48,7 @@ function describeAdditions({ newPeriods, newDays }: ImportPlan): string {
   return `Added ${counts.filter(Boolean).join(' and ')}.`;
 }
 
-/** Shows what a picked file holds, and imports it once she confirms. */
+/** Shows what a picked file holds, and imports it after confirmation. */
 export function ImportSheet({ preview, onClose }: ImportSheetProps): ReactElement {
   const status = useAppSelector(selectLaunchStatus);
   const { runThunk, isPending, error } = useThunkRunner();

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectHasChartSamples } from '@/store/insights-selectors';
-import { selectDeviceSettings } from '@/store/selectors';
+import { selectIsHealthSyncEnabled } from '@/store/selectors';
 import { selectIsPaused } from '@/store/today-selectors';
 
 import { HrvCard } from './HrvCard';
@@ -15,7 +15,7 @@ import { TemperatureCard } from './TemperatureCard';
 
 export function BodySection(): ReactElement {
   const hasSamples = useAppSelector(selectHasChartSamples);
-  const isSyncEnabled = useAppSelector((state) => selectDeviceSettings(state).isHealthSyncEnabled);
+  const isSyncEnabled = useAppSelector(selectIsHealthSyncEnabled);
   const isPaused = useAppSelector(selectIsPaused);
   if (!hasSamples) return <NoReadingsCard isSyncEnabled={isSyncEnabled} />;
 

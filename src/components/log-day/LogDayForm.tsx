@@ -40,7 +40,7 @@ export function LogDayForm({ date }: { date: IsoDate }): ReactElement {
   const [isFinished, setIsFinished] = useState(false);
   const isFocused = useIsFocused();
 
-  // A check-in from the watch updates `entry`, and reaches every field that she has not changed.
+  // A check-in from the watch updates `entry`, and reaches every field that is not dirty.
   const { control, handleSubmit } = useForm<LogDayValues>({
     values: { ...entry, newSymptom: '' },
     resetOptions: { keepDirtyValues: true },

@@ -20,7 +20,7 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-export const newSymptomSchema = z
+const newSymptomSchema = z
   .string()
   .refine((text) => countCharacters(text.trim()) <= LIMITS.symptomLength, {
     error: `Keep it to ${LIMITS.symptomLength} characters or fewer.`,

@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import { disableHealthSync, enableHealthSync } from '@/store/health-settings';
-import { selectDeviceSettings, selectProfile } from '@/store/selectors';
+import { selectIsHealthSyncEnabled, selectProfile } from '@/store/selectors';
 import { selectCalibrationDayCount } from '@/store/today-selectors';
 
 import { HelpSheet } from './HelpSheet';
@@ -35,7 +35,7 @@ const NO_DATA_STEPS: Record<HealthStoreName, string[]> = {
 export function HealthSettingsCard(): ReactElement {
   const { healthStore, logError } = useServices();
   const storeName = HEALTH_STORE_LABELS[healthStore.name];
-  const isEnabled = useAppSelector((state) => selectDeviceSettings(state).isHealthSyncEnabled);
+  const isEnabled = useAppSelector(selectIsHealthSyncEnabled);
   const hasTemperature = useAppSelector(
     (state) => selectProfile(state).calibrationState !== 'not_started',
   );

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectDeviceSettings, selectRegion, selectToday } from '@/store/selectors';
+import { selectIsHealthSyncEnabled, selectRegion, selectToday } from '@/store/selectors';
 import { selectCalibrationDayCount, selectHasSamples } from '@/store/today-selectors';
 import { space } from '@/theme';
 
@@ -23,7 +23,7 @@ const EXPLANATIONS = {
 export function BiometricsRow(): ReactElement | null {
   const { biometrics, score } = useAppSelector(selectToday);
   const hasSamples = useAppSelector(selectHasSamples);
-  const isSyncEnabled = useAppSelector((state) => selectDeviceSettings(state).isHealthSyncEnabled);
+  const isSyncEnabled = useAppSelector(selectIsHealthSyncEnabled);
   const calibrationDayCount = useAppSelector(selectCalibrationDayCount);
   const { temperatureUnit } = useAppSelector(selectRegion);
   const [isExplaining, setIsExplaining] = useState(false);

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { InfoCard } from '@/components/ui/InfoCard';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectUnreadableKeys } from '@/store/selectors';
+import { selectHasUnreadableData } from '@/store/selectors';
 
 export function UnreadableDataCard(): ReactElement | null {
-  const hasUnreadableData = useAppSelector((state) => selectUnreadableKeys(state).length > 0);
+  const hasUnreadableData = useAppSelector(selectHasUnreadableData);
   if (!hasUnreadableData) return null;
 
   return (

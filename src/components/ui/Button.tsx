@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export const BUTTON_VARIANTS = {
+const BUTTON_VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   calm: { background: 'calm', foreground: 'page' },
   secondary: { background: 'raised', foreground: 'text' },
