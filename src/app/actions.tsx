@@ -4,7 +4,7 @@ import { CATEGORY_APPEARANCES } from '@/components/actions/action-categories';
 import { ActionCard } from '@/components/actions/ActionCard';
 import { DismissedAction } from '@/components/actions/DismissedAction';
 import { NoActionsCard } from '@/components/actions/NoActionsCard';
-import { NoEstimateCard } from '@/components/today/NoEstimateCard';
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { SectionHeading } from '@/components/ui/SectionHeading';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { BestDayForm } from '@/components/best-day/BestDayForm';
 import { BestDayResults } from '@/components/best-day/BestDayResults';
-import { NoEstimateCard } from '@/components/today/NoEstimateCard';
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { StackPage } from '@/components/ui/StackPage';

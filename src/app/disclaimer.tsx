@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ArticleCard } from '@/components/about/ArticleCard';
-import { DisclaimerCards } from '@/components/onboarding/DisclaimerCards';
+import { DisclaimerCards } from '@/components/about/DisclaimerCards';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { StackPage } from '@/components/ui/StackPage';

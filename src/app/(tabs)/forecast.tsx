@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
 import { ForecastDayCard } from '@/components/forecast/ForecastDayCard';
 import { PeakWindows } from '@/components/forecast/PeakWindows';
-import { NoEstimateCard } from '@/components/today/NoEstimateCard';
 import { AppText } from '@/components/ui/AppText';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { SectionHeading } from '@/components/ui/SectionHeading';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
+import { describePrediction } from '@/components/cycle/prediction-text';
 import { CONFIDENCE_LABELS } from '@/components/labels';
-import { describePrediction } from '@/components/prediction-text';
-import { NoEstimateCard } from '@/components/today/NoEstimateCard';
 import { InfoCard } from '@/components/ui/InfoCard';
 import type { Prediction } from '@/domain/prediction';
 import { useDateFormatter } from '@/hooks/use-date-formatter';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { SettingsCard } from '@/components/settings/SettingsCard';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { InfoCard } from '@/components/ui/InfoCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { StackPage } from '@/components/ui/StackPage';
@@ -59,7 +59,7 @@ export function UnreadableDataScreen(): ReactElement {
         title="We can't read this part"
         details={unreadableKeys.map(describeKey)}
       />
-      <SettingsCard title="Save what is readable">
+      <ListCard title="Save what is readable">
         <ExportRow
           label="Back up"
           detail="A file that Tidemark can restore. It is not encrypted."
@@ -70,8 +70,8 @@ export function UnreadableDataScreen(): ReactElement {
           detail="One row a day, for a spreadsheet."
           createThunk={exportCsv}
         />
-      </SettingsCard>
-      <SettingsCard title="Then choose how to go on">
+      </ListCard>
+      <ListCard title="Then choose how to go on">
         <>
           <ListRow
             label="Try reading it again"
@@ -89,7 +89,7 @@ export function UnreadableDataScreen(): ReactElement {
         <ImportRow label="Restore a backup" detail="Replaces what is on this phone." />
         <QuarantineRow />
         <DeleteAllRow />
-      </SettingsCard>
+      </ListCard>
     </StackPage>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '@/components/format-values';
 import { HEALTH_STORE_LABELS } from '@/components/labels';
-import { QuestionCard } from '@/components/today/QuestionCard';
+import { QuestionCard } from '@/components/ui/QuestionCard';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NoEstimateCard } from '@/components/today/NoEstimateCard';
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
 import { Notice } from '@/components/ui/Notice';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectHistory } from '@/store/selectors';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HealthAccessNotice } from '@/components/health/HealthAccessNotice';
+import { SyncNowRow } from '@/components/health/SyncNowRow';
 import { HEALTH_STORE_LABELS, HRV_EXPLANATION } from '@/components/labels';
-import { SyncNowRow } from '@/components/settings/SyncNowRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

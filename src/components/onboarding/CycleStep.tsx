@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import { CycleDefaultsFields } from '@/components/cycle/CycleDefaultsFields';
 import { Card } from '@/components/ui/Card';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import type { IsoDate } from '@/domain/dates';
 import type { CycleDefaults } from '@/domain/models';
 import type { OnboardingAnswers } from '@/store/onboarding';
 
-import { CycleDefaultsFields } from './CycleDefaultsFields';
 import type { OnboardingValues } from './onboarding-form';
 
 interface CycleStepProps {

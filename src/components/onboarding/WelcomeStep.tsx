@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DisclaimerCards } from '@/components/about/DisclaimerCards';
 import { CycleRing } from '@/components/charts/CycleRing';
 import { AppText } from '@/components/ui/AppText';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { listPhaseSegments } from '@/domain/phases';
 import { maxTextScales, space } from '@/theme';
-
-import { DisclaimerCards } from './DisclaimerCards';
 
 const EXAMPLE_SEGMENTS = listPhaseSegments({ cycleLength: 28, periodLength: 5 }, 28);
 

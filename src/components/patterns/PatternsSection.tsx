@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { NoEstimateCard } from '@/components/today/NoEstimateCard';
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

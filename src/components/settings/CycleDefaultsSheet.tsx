@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { useState, type ReactElement } from 'react';
 
-import { CycleDefaultsFields } from '@/components/onboarding/CycleDefaultsFields';
+import { CycleDefaultsFields } from '@/components/cycle/CycleDefaultsFields';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { PauseSheet } from '@/components/cycle/PauseSheet';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -10,8 +12,6 @@ import { selectProfile } from '@/store/selectors';
 import { selectIsPaused } from '@/store/today-selectors';
 
 import { CycleDefaultsSheet } from './CycleDefaultsSheet';
-import { PauseSheet } from './PauseSheet';
-import { SettingsCard } from './SettingsCard';
 
 export function CycleSettingsCard(): ReactElement {
   const { typicalCycleLen, typicalPeriodLen, irregular } = useAppSelector(selectProfile);
@@ -22,7 +22,7 @@ export function CycleSettingsCard(): ReactElement {
 
   return (
     <>
-      <SettingsCard title="Your cycle">
+      <ListCard title="Your cycle">
         <ListRow
           label="Cycle defaults"
           detail={`${typicalCycleLen}-day cycle, ${typicalPeriodLen}-day period${irregular ? ', irregular' : ''}`}
@@ -36,7 +36,7 @@ export function CycleSettingsCard(): ReactElement {
             shouldPause ? setOpenSheet('pause') : runThunk(setPaused(false))
           }
         />
-      </SettingsCard>
+      </ListCard>
       <SaveErrorNotice error={error} />
       {openSheet === 'defaults' && (
         <CycleDefaultsSheet

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { DeleteAllRow } from '@/components/data/DeleteAllRow';
 import { ExportRow } from '@/components/data/ExportRow';
 import { ImportRow } from '@/components/data/ImportRow';
+import { ListCard } from '@/components/ui/ListCard';
 import { toLocalDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { exportBackup, exportCsv } from '@/store/export-data';
 import { selectDeviceSettings } from '@/store/selectors';
-
-import { SettingsCard } from './SettingsCard';
 
 export function DataSettingsCard(): ReactElement {
   const { clock } = useServices();
@@ -21,7 +20,7 @@ export function DataSettingsCard(): ReactElement {
     : 'No backup yet.';
 
   return (
-    <SettingsCard
+    <ListCard
       title="Your data"
       subtitle="It is only on this phone, so a backup is the way to keep it if the phone is lost."
     >
@@ -37,6 +36,6 @@ export function DataSettingsCard(): ReactElement {
         createThunk={exportCsv}
       />
       <DeleteAllRow />
-    </SettingsCard>
+    </ListCard>
   );
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { HealthAccessNotice } from '@/components/health/HealthAccessNotice';
+import { SyncNowRow } from '@/components/health/SyncNowRow';
 import { HEALTH_STORE_LABELS } from '@/components/labels';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -16,8 +18,6 @@ import { selectCalibrationDayCount } from '@/store/today-selectors';
 
 import { HelpSheet } from './HelpSheet';
 import { RecalibrateSheet } from './RecalibrateSheet';
-import { SettingsCard } from './SettingsCard';
-import { SyncNowRow } from './SyncNowRow';
 
 const NO_DATA_STEPS: Record<HealthStoreName, string[]> = {
   healthkit: [
@@ -46,7 +46,7 @@ export function HealthSettingsCard(): ReactElement {
 
   return (
     <>
-      <SettingsCard title="Health data">
+      <ListCard title="Health data">
         <SwitchRow
           label={`Sync with ${storeName}`}
           detail="Reads HRV, sleep and temperature. Saves your period starts."
@@ -75,7 +75,7 @@ export function HealthSettingsCard(): ReactElement {
           icon="open-outline"
           onPress={() => void healthStore.openSettings().catch(logError)}
         />
-      </SettingsCard>
+      </ListCard>
       <HealthAccessNotice />
       <SaveErrorNotice error={error} />
       {openSheet === 'recalibrate' && <RecalibrateSheet onClose={closeSheet} />}

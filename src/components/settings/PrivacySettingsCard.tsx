@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
@@ -10,8 +11,6 @@ import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import { setAppLockEnabled, type AppLockOutcome } from '@/store/app-lock';
 import { selectDeviceSettings } from '@/store/selectors';
 
-import { SettingsCard } from './SettingsCard';
-
 export function PrivacySettingsCard(): ReactElement {
   const isLockEnabled = useAppSelector((state) => selectDeviceSettings(state).isAppLockEnabled);
   const [outcome, setOutcome] = useState<AppLockOutcome | null>(null);
@@ -19,7 +18,7 @@ export function PrivacySettingsCard(): ReactElement {
 
   return (
     <>
-      <SettingsCard title="Privacy">
+      <ListCard title="Privacy">
         <SwitchRow
           label="App lock"
           detail="Asks for your face, fingerprint or passcode, and hides Tidemark in the app switcher."
@@ -27,7 +26,7 @@ export function PrivacySettingsCard(): ReactElement {
           onChange={(shouldEnable) => runThunk(setAppLockEnabled(shouldEnable), setOutcome)}
         />
         <ListRow label="How your data is kept" onPress={() => router.push('/privacy')} />
-      </SettingsCard>
+      </ListCard>
       {outcome === 'noPasscode' && (
         <Notice
           tone="error"

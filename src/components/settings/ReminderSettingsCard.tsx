@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -9,8 +10,6 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import { setReminderEnabled, setReminderTime } from '@/store/reminders';
 import { selectDeviceSettings, selectProfile } from '@/store/selectors';
-
-import { SettingsCard } from './SettingsCard';
 
 export function ReminderSettingsCard(): ReactElement {
   const { reminders, logError } = useServices();
@@ -24,7 +23,7 @@ export function ReminderSettingsCard(): ReactElement {
 
   return (
     <>
-      <SettingsCard title="Reminder">
+      <ListCard title="Reminder">
         <SwitchRow
           label="Daily reminder"
           detail="Its text says nothing about your cycle."
@@ -47,7 +46,7 @@ export function ReminderSettingsCard(): ReactElement {
             onPress={() => void reminders.openSettings().catch(logError)}
           />
         )}
-      </SettingsCard>
+      </ListCard>
       <SaveErrorNotice error={error} />
     </>
   );

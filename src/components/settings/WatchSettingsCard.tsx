@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import type { WatchStatus } from '@/services/watch-link';
 
 import { HelpSheet } from './HelpSheet';
-import { SettingsCard } from './SettingsCard';
 
 const STATUS_TEXTS: Record<WatchStatus, { value: string; detail: string }> = {
   unsupported: { value: 'Unavailable', detail: "This device can't pair with an Apple Watch." },
@@ -43,10 +43,10 @@ export function WatchSettingsCard(): ReactElement {
   }
   return (
     <>
-      <SettingsCard title="Apple Watch">
+      <ListCard title="Apple Watch">
         <ListRow label="Status" {...STATUS_TEXTS[watchStatus]} />
         <ListRow label="Set up the Action button" onPress={() => setIsHelpOpen(true)} />
-      </SettingsCard>
+      </ListCard>
       {isHelpOpen && (
         <HelpSheet
           title="Action button"

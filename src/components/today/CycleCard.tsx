@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CycleRing } from '@/components/charts/CycleRing';
+import { NoEstimateCard } from '@/components/cycle/NoEstimateCard';
+import { PauseButton } from '@/components/cycle/PauseButton';
+import { describePrediction } from '@/components/cycle/prediction-text';
 import { CONFIDENCE_LABELS } from '@/components/labels';
-import { describePrediction } from '@/components/prediction-text';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,8 +19,6 @@ import { useAppSelector } from '@/hooks/use-store';
 import { selectPrediction, selectToday } from '@/store/selectors';
 import { sizes, space } from '@/theme';
 
-import { NoEstimateCard } from './NoEstimateCard';
-import { PauseButton } from './PauseButton';
 import { PhaseButton } from './PhaseButton';
 
 const PAUSE_OFFER_DAYS_LATE = 14;

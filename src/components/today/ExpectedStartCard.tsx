@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { QuestionCard } from '@/components/ui/QuestionCard';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useAppSelector } from '@/hooks/use-store';
 import { clearExpectedStart } from '@/store/cycle-history';
 import { saveDayEntry } from '@/store/day-entries';
 import { selectCurrentDate, selectHistory } from '@/store/selectors';
-
-import { QuestionCard } from './QuestionCard';
 
 export function ExpectedStartCard(): ReactElement | null {
   const expectedDate = useAppSelector((state) => selectHistory(state).expectedStartDate);

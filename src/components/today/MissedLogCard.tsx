@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { AddPeriodSheet } from '@/components/cycle/AddPeriodSheet';
+import { QuestionCard } from '@/components/ui/QuestionCard';
 import { SAME_PERIOD_DAYS } from '@/domain/cycle-edits';
 import { addDays } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useAppSelector } from '@/hooks/use-store';
 import { confirmCycleLength, setCycleExcluded } from '@/store/cycle-history';
 import { selectMissedLog } from '@/store/today-selectors';
-
-import { AddPeriodSheet } from './AddPeriodSheet';
-import { QuestionCard } from './QuestionCard';
 
 export function MissedLogCard(): ReactElement | null {
   const missedLog = useAppSelector(selectMissedLog);

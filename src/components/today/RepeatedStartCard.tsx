@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { QuestionCard } from '@/components/ui/QuestionCard';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useAppSelector } from '@/hooks/use-store';
 import { confirmCycleLength } from '@/store/cycle-history';
 import { saveDayEntry } from '@/store/day-entries';
 import { selectRepeatedStart } from '@/store/today-selectors';
-
-import { QuestionCard } from './QuestionCard';
 
 export function RepeatedStartCard(): ReactElement | null {
   const repeatedStart = useAppSelector(selectRepeatedStart);

@@ -1,8 +1,7 @@
+import { formatCount } from '@/components/format-values';
 import { addDays, countDaysBetween, type IsoDate } from '@/domain/dates';
 import type { Prediction } from '@/domain/prediction';
 import type { DateFormatter } from '@/hooks/use-date-formatter';
-
-import { formatCount } from './format-values';
 
 export interface PredictionText {
   headline: string;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
-import { InfoCard } from '@/components/ui/InfoCard';
-import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import type { AppThunk } from '@/store/types';
 import { space } from '@/theme';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { InfoCard } from './InfoCard';
+import { SaveErrorNotice } from './SaveErrorNotice';
 
 type Answer = { label: string } & ({ thunk: AppThunk } | { onPress: () => void });
 

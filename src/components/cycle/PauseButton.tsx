@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { PauseSheet } from '@/components/settings/PauseSheet';
 import { Button } from '@/components/ui/Button';
+
+import { PauseSheet } from './PauseSheet';
 
 export function PauseButton(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
