@@ -52,7 +52,6 @@ export const fonts = {
 
 export const typeScale = {
   countdown: { fontFamily: fonts.extraBold, fontSize: 64, lineHeight: 76 },
-  display: { fontFamily: fonts.extraBold, fontSize: 44, lineHeight: 52 },
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34 },
   metric: { fontFamily: fonts.extraBold, fontSize: 24, lineHeight: 30 },
   section: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },

@@ -27,7 +27,7 @@ void SplashScreen.preventAutoHideAsync();
 
 const FONT_SOURCES = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
-const SLIDE_UP = { animation: 'slide_from_bottom', gestureDirection: 'vertical' } as const;
+const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
 export default function RootLayout(): ReactElement | null {
   useAppLifecycle();

@@ -24,7 +24,7 @@ export default function PrivacyScreen(): ReactElement {
       <ArticleCard
         title={storeName}
         paragraphs={[
-          'With your permission, Tidemark reads heart rate variability, sleep and skin temperature, also in the background, to adjust your daily estimates. It reads past period starts so that you can bring in your history.',
+          'With your permission, Tidemark reads heart rate variability and sleep to adjust your daily estimates, and wrist or skin temperature to chart it, also in the background. It reads past period starts so that you can bring in your history.',
           `While sync is on, it saves your period starts to ${storeName}, where that app's own sharing and backup settings apply. It saves nothing else there.`,
         ]}
       />

@@ -30,7 +30,7 @@ export default function ScoresScreen(): ReactElement {
         title="2. Your body adjusts it"
         paragraphs={[
           HRV_EXPLANATION,
-          'HRV at the top of your usual range adds 5 points, and at the bottom takes 5 away, up to 15 either way. Below that range, Quiet Mode turns on. In the forecast, the trend of your last 3 days halves each day.',
+          'HRV at the top of your usual range adds 5 points, and at the bottom takes 5 away, up to 15 either way. Below that range, Quiet Mode turns on. In the forecast, your recent HRV counts half as much for each day ahead.',
           'Under 6 hours of sleep takes away 10 points. The energy you log moves your energy score by up to 5. A missing reading changes nothing.',
         ]}
       />

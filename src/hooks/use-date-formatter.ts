@@ -20,7 +20,7 @@ export interface DateFormatter {
 }
 
 const NO_BREAK_SPACE = '\u00A0';
-const UNBREAKABLE_STYLES: DateStyle[] = ['dayMonth', 'short'];
+const UNBREAKABLE_STYLES: DateStyle[] = ['dayMonth', 'dayMonthYear', 'short'];
 
 // Intl calls are slow on Hermes, and screens format the same dates on every render.
 const formatDateCached = weakMapMemoize((date: IsoDate, style: DateStyle, locale: string) => {

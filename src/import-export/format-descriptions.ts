@@ -8,24 +8,30 @@ interface FormatDescription {
 
 const CLUE_DESCRIPTION: FormatDescription = {
   name: 'Clue export',
-  scope: "Periods, flow, pain, feelings, energy and tags. Clue's other categories aren't imported.",
+  scope:
+    "Brings in periods, flow, pain, feelings, energy and tags. Clue's other categories aren't imported.",
 };
 
 /** User-facing text for the import preview. */
 export const FORMAT_DESCRIPTIONS: Record<ImportFormat, FormatDescription> = {
   'tidemark-backup': {
     name: 'Tidemark backup',
-    scope: "All of your records. Health access, app lock and reminders aren't restored.",
+    scope: "Restores all of your records. Health access, app lock and reminders aren't restored.",
   },
   'tidemark-csv': {
     name: 'Tidemark CSV',
-    scope: "Periods and daily logs. Scores are worked out again, and watch data isn't imported.",
+    scope:
+      "Brings in periods and daily logs. Scores are worked out again, and watch data isn't imported.",
   },
   'drip-csv': {
     name: 'drip CSV',
-    scope: "Periods, flow, pain, mood and notes. Temperature and fertility signs aren't imported.",
+    scope:
+      "Brings in periods, flow, pain, mood and notes. Temperature and fertility signs aren't imported.",
   },
   'clue-measurements': CLUE_DESCRIPTION,
   'clue-data': CLUE_DESCRIPTION,
-  flo: { name: 'Flo export', scope: "Period dates only. Symptoms and notes aren't imported." },
+  flo: {
+    name: 'Flo export',
+    scope: "Brings in period dates only. Symptoms and notes aren't imported.",
+  },
 };

@@ -39,7 +39,7 @@ it('gives the reason for the chosen kind of work', async () => {
 
   expect(
     screen.getByText(
-      'Around your ovulatory phase, when the communication estimate is at its highest.',
+      'In or next to your ovulatory phase, when the communication estimate is at its highest.',
     ),
   ).toBeOnTheScreen();
 });

@@ -37,6 +37,14 @@ describe('resuming from Settings', () => {
   });
 });
 
+it('resumes predictions from Today', async () => {
+  await renderWithPause('/', '2027-01-01', '2027-01-05', null);
+
+  await pressControl('Resume predictions');
+
+  expect(screen.getByText('Period in 18 days')).toBeOnTheScreen();
+});
+
 describe('logging during a pause', () => {
   const renderLogDay = () => renderWithPause('/log/2027-01-11', '2026-06-01', '2026-07-01', null);
 

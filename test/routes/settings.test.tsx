@@ -124,7 +124,7 @@ describe('health sync', () => {
     { readFailures: { sleep: 'reject' }, message: /We couldn't read sleep/ },
     {
       readFailures: { hrv: 'timeout', sleep: 'timeout', temperature: 'timeout' },
-      message: /didn't answer, so try again/,
+      message: /Apple Health didn't answer/,
     },
   ] as const)('reports "Sync now" with failures $readFailures', async (expected) => {
     const { services } = await renderWithHealthSamples('/settings', []);

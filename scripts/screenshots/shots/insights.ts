@@ -59,7 +59,7 @@ const INSIGHTS_TAB_SHOTS: Shot[] = [
     name: 'insights-cycles-earlier',
     scenario: 'ten-years',
     steps: [openCycles, pressControl('Show earlier cycles')],
-    expectedText: /Oct 2025/,
+    expectedText: 'Oct 2025',
   },
   {
     name: 'insights-cycle-sheet',

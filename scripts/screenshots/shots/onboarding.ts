@@ -43,9 +43,9 @@ export const ONBOARDING_SHOTS: Shot[] = [
       pressControl('Log today'),
       pressControl('My period started', 'switch'),
       pressControl('Save'),
-      (page) => page.getByText('Period in 28 days').waitFor(),
+      (page) => page.getByText('Next period in 28 days').waitFor(),
       (page) => page.reload(),
     ],
-    expectedText: 'Period in 28 days',
+    expectedText: 'Next period in 28 days',
   },
 ];

@@ -1,6 +1,6 @@
 import { pressControl, type Shot } from '../shot';
 
-const CALENDAR = { path: '/calendar', expectedText: 'not for contraception' };
+const CALENDAR = { path: '/calendar', expectedText: 'Go to month' };
 const FORECAST = { path: '/forecast', expectedText: 'Peak windows' };
 
 export const PLANNING_SHOTS: Shot[] = [

@@ -22,7 +22,7 @@ export default function CalendarScreen(): ReactElement {
     <TabPage>
       <CalendarHeading month={month} onMonthChange={selectMonth} />
       <MonthGrid month={month} onMonthChange={selectMonth} />
-      <CalendarLegend />
+      <CalendarLegend month={month} />
       <NextPeriodCard />
       <NextPeakCard />
     </TabPage>

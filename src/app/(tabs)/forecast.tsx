@@ -38,6 +38,7 @@ export default function ForecastScreen(): ReactElement {
               key={day.date}
               day={day}
               isToday={day === today}
+              isFirstOfPhase={day.position.phase !== forecast.days[index - 1]?.position.phase}
               notes={arePatternsLoaded ? notesByDay[index] : undefined}
             />
           ))}

@@ -18,7 +18,7 @@ function describePhase(phase: Phase, dimension: Dimension): string {
     (other) => PHASE_PRIORS[other][dimension] <= PHASE_PRIORS[phase][dimension],
   );
   return isTopPhase
-    ? `Around your ${phase} phase, when the ${dimensionName} estimate is at its highest.`
+    ? `In or next to your ${phase} phase, when the ${dimensionName} estimate is at its highest.`
     : `Around your ${phase} phase, with one of the higher ${dimensionName} estimates in these dates.`;
 }
 
@@ -39,8 +39,8 @@ export function describeReason(reason: BestDayReason, dimension: Dimension): str
   const { phase, pattern } = reason;
   const evidence = `You logged ${pattern.direction} energy in your ${pattern.phase} phase in ${pattern.repeatCount} of ${pattern.cycleCount} cycles.`;
   return pattern.direction === 'higher'
-    ? `${evidence} This is in that phase.`
-    : `${evidence} This is in your ${phase} phase, when it has been highest.`;
+    ? `${evidence} This falls in that phase.`
+    : `${evidence} This falls in your ${phase} phase, when your energy has been highest.`;
 }
 
 export function describeMargin(marginDays: number): string | null {

@@ -26,11 +26,14 @@ const STEP_SCALES = { inhale: 1, hold: 1, exhale: 0.66 };
 interface BreathingCircleProps {
   /** The running step. The circle holds still while it is null. */
   position: BreathingPosition | null;
+  /** Shows the step's progress arc. */
+  hasStarted?: boolean;
 }
 
 /** Grows and shrinks with the breath. Each step starts one UI-thread animation. */
 export function BreathingCircle({
   position,
+  hasStarted,
   children,
 }: PropsWithChildren<BreathingCircleProps>): ReactElement {
   const size = Math.min(MAX_SIZE, useCardContentWidth());
@@ -61,14 +64,17 @@ export function BreathingCircle({
       <View style={[StyleSheet.absoluteFill, styles.arc]}>
         <Svg width={size} height={size} viewBox={VIEW_BOX}>
           <Circle r={ARC_RADIUS} fill={colors.calm} fillOpacity={0.06} />
-          <AnimatedCircle
-            r={ARC_RADIUS}
-            fill="none"
-            stroke={colors.calm}
-            strokeWidth={1.2}
-            strokeDasharray={ARC_LENGTH}
-            animatedProps={arcProps}
-          />
+          {hasStarted && (
+            <AnimatedCircle
+              r={ARC_RADIUS}
+              fill="none"
+              stroke={colors.calm}
+              strokeWidth={1.2}
+              strokeLinecap="round"
+              strokeDasharray={ARC_LENGTH}
+              animatedProps={arcProps}
+            />
+          )}
         </Svg>
       </View>
       <Animated.View style={[StyleSheet.absoluteFill, scaleStyle]}>

@@ -55,16 +55,15 @@ export function BreathingGuide({
     );
   }, [step, isRunning]);
 
-  const footer = (
-    <>
-      {!isRunning && <Button label="Resume" variant="calm" onPress={resumeTimer} />}
-      <Button label="End session" variant="secondary" onPress={onCancel} />
-    </>
+  const footer = isRunning ? (
+    <Button label="End session" variant="secondary" onPress={onCancel} />
+  ) : (
+    <Button label="Resume" variant="calm" onPress={resumeTimer} />
   );
   return (
     <BreathingPage title={`Cycle ${position.cycleNumber} of ${cycleCount}`} footer={footer}>
       {isRunning && <KeepAwake />}
-      <BreathingCircle position={isRunning ? position : null}>
+      <BreathingCircle hasStarted position={isRunning ? position : null}>
         <AppText variant="section" maxFontSizeMultiplier={maxTextScales.graphic}>
           {isRunning ? STEP_TEXTS[step.name].instruction : 'Paused'}
         </AppText>

@@ -1,27 +1,63 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { CalendarDay } from '@/domain/calendar';
+import type { IsoMonth } from '@/domain/dates';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectCalendarDays } from '@/store/day-selectors';
 import { space } from '@/theme';
 
-import { dayMarkStyles, getFlowDotStyle } from './day-marks';
+import { dayMarkStyles, getEntryMark, getFlowDotStyle } from './day-marks';
 
 const SWATCH = { width: 14, height: 14, borderRadius: 5 };
 
-const ENTRIES = [
-  { text: 'Flow logged', style: getFlowDotStyle('medium') },
-  { text: 'Period day', style: dayMarkStyles.periodDay },
-  { text: 'Predicted period', style: [SWATCH, dayMarkStyles.predicted] },
-  { text: 'Could start', style: [SWATCH, dayMarkStyles.possibleStart] },
-  { text: 'Logged', style: dayMarkStyles.log },
-  { text: 'Unusual day', style: dayMarkStyles.anomaly },
-  { text: 'Fertile estimate, not for contraception', style: [SWATCH, dayMarkStyles.fertile] },
+interface LegendEntry {
+  text: string;
+  style: StyleProp<ViewStyle>;
+  appliesTo: (day: CalendarDay) => boolean;
+}
+
+const ENTRIES: LegendEntry[] = [
+  {
+    text: 'Flow logged',
+    style: getFlowDotStyle('medium'),
+    appliesTo: (day) => getEntryMark(day) === 'flow',
+  },
+  {
+    text: 'Period day',
+    style: dayMarkStyles.periodDay,
+    appliesTo: (day) => getEntryMark(day) === 'periodDay',
+  },
+  { text: 'Logged', style: dayMarkStyles.log, appliesTo: (day) => getEntryMark(day) === 'log' },
+  { text: 'Unusual day', style: dayMarkStyles.anomaly, appliesTo: (day) => day.isAnomaly },
+  {
+    text: 'Predicted period',
+    style: [SWATCH, dayMarkStyles.predicted],
+    appliesTo: (day) => day.isPredictedPeriod,
+  },
+  {
+    text: 'Could start',
+    style: [SWATCH, dayMarkStyles.possibleStart],
+    appliesTo: (day) => day.isPossibleStart,
+  },
+  {
+    text: 'Fertile estimate, not for contraception',
+    style: [SWATCH, dayMarkStyles.fertile],
+    appliesTo: (day) => day.isFertile,
+  },
 ];
 
-export function CalendarLegend(): ReactElement {
+/** Explains the marks that `month` shows. */
+export function CalendarLegend({ month }: { month: IsoMonth }): ReactElement | null {
+  const days = useAppSelector((state) => selectCalendarDays(state, month));
+  const entries = ENTRIES.filter(({ appliesTo }) => days.some(appliesTo));
+  const hasRatings = days.some((day) => day.rating);
+  if (entries.length === 0 && !hasRatings) return null;
+
   return (
     <View style={styles.legend}>
-      {ENTRIES.map(({ text, style }) => (
+      {entries.map(({ text, style }) => (
         <View key={text} style={styles.entry}>
           <View style={style} />
           <AppText variant="small" color="muted" style={styles.text}>
@@ -29,9 +65,11 @@ export function CalendarLegend(): ReactElement {
           </AppText>
         </View>
       ))}
-      <AppText variant="small" color="muted">
-        Day ratings run from S (strongest) to A, B and C.
-      </AppText>
+      {hasRatings && (
+        <AppText variant="small" color="muted" style={styles.text}>
+          Ratings: S is strongest, then A, B and C
+        </AppText>
+      )}
     </View>
   );
 }

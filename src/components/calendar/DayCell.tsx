@@ -10,7 +10,7 @@ import type { Rating } from '@/domain/models';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { colors, maxTextScales, radii, type ColorName } from '@/theme';
 
-import { dayMarkStyles, getFlowDotStyle } from './day-marks';
+import { dayMarkStyles, getEntryMark, getFlowDotStyle } from './day-marks';
 
 const RATING_COLORS: Record<Rating, ColorName> = {
   S: 'onAccent',
@@ -35,9 +35,9 @@ function describeCell(day: CalendarDay, dateText: string): string {
 }
 
 export const DayCell = memo(function DayCell(day: CalendarDay): ReactElement {
-  const { date, isToday, rating, flow, isPeriodDay, isAnomaly } = day;
+  const { date, isToday, rating, flow, isAnomaly } = day;
   const { formatDate } = useDateFormatter();
-  const hasFlow = flow !== 'none';
+  const entryMark = getEntryMark(day);
 
   return (
     <Touchable
@@ -75,10 +75,8 @@ export const DayCell = memo(function DayCell(day: CalendarDay): ReactElement {
           )}
         </View>
         <View style={styles.marks}>
-          {hasFlow && <View style={getFlowDotStyle(flow)} />}
-          {!hasFlow && isPeriodDay && <View style={dayMarkStyles.periodDay} />}
-          {!hasFlow && !isPeriodDay && !isAnomaly && day.hasLog && (
-            <View style={dayMarkStyles.log} />
+          {entryMark && (
+            <View style={entryMark === 'flow' ? getFlowDotStyle(flow) : dayMarkStyles[entryMark]} />
           )}
           {isAnomaly && <View style={dayMarkStyles.anomaly} />}
         </View>
@@ -101,11 +99,11 @@ const styles = StyleSheet.create({
   rating: {
     width: 20,
     height: 17,
-    marginTop: 1,
+    marginTop: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 6,
   },
   topRating: { backgroundColor: colors.accent },
-  marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  marks: { height: 12, marginTop: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.raised,
   },
-  monthOption: { flexGrow: 1, minWidth: '30%' },
+  monthOption: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 
+import type { CalendarDay } from '@/domain/calendar';
 import type { Flow } from '@/domain/models';
 import { applyOpacity, colors, radii } from '@/theme';
 
@@ -10,6 +11,13 @@ const FLOW_DOT_SIZES: Record<Flow, number> = {
   medium: 7,
   heavy: 9,
 };
+
+/** The one mark for what was entered on a day. The anomaly mark already implies a log. */
+export function getEntryMark(day: CalendarDay): 'flow' | 'periodDay' | 'log' | null {
+  if (day.flow !== 'none') return 'flow';
+  if (day.isPeriodDay) return 'periodDay';
+  return day.hasLog && !day.isAnomaly ? 'log' : null;
+}
 
 export function getFlowDotStyle(flow: Flow): ViewStyle {
   const size = FLOW_DOT_SIZES[flow];

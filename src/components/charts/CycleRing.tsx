@@ -17,6 +17,7 @@ const TICK_RADII = { inner: 39.5, outer: 44 };
 const CURRENT_TICK_RADII = { inner: 35.5, outer: 47 };
 const MAX_TICK_WIDTH = 4.4;
 const TOTAL_TICK_WIDTH = 135;
+const NUMBER_SIZE_RATIO = 0.28;
 const FUTURE_OPACITY = 0.38;
 
 interface CycleRingProps {
@@ -29,6 +30,10 @@ interface CycleRingProps {
 export function CycleRing({ segments, cycleDay, size }: CycleRingProps): ReactElement {
   const phases = segments.flatMap(({ phase, dayCount }) => Array<Phase>(dayCount).fill(phase));
   const tickWidth = Math.min(MAX_TICK_WIDTH, TOTAL_TICK_WIDTH / phases.length);
+  const numberSize = {
+    fontSize: size * NUMBER_SIZE_RATIO,
+    lineHeight: size * NUMBER_SIZE_RATIO * 1.2,
+  };
   const entrance = useEntrance();
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: entrance.get(),
@@ -69,7 +74,7 @@ export function CycleRing({ segments, cycleDay, size }: CycleRingProps): ReactEl
       <AppText variant="overline" color="muted" maxFontSizeMultiplier={maxTextScales.graphic}>
         Day
       </AppText>
-      <AppText variant="display" maxFontSizeMultiplier={1} style={styles.number}>
+      <AppText variant="title" maxFontSizeMultiplier={1} style={[styles.number, numberSize]}>
         {cycleDay}
       </AppText>
     </View>

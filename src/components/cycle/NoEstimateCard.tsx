@@ -4,8 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { MAX_CYCLE_LENGTH } from '@/domain/cycles';
 import { useAppSelector } from '@/hooks/use-store';
+import { useThunkRunner } from '@/hooks/use-thunk-runner';
+import { setPaused } from '@/store/cycle-history';
 import { selectCurrentDate } from '@/store/selectors';
 import { selectNoEstimateReason } from '@/store/today-selectors';
 
@@ -22,7 +25,7 @@ const MESSAGES = {
     icon: 'pause',
     title: 'Predictions are paused',
     message:
-      'You can still log your days. Predictions come back when you log a period or resume them in Settings.',
+      'You can still log your days. Predictions come back when you log a period or resume them.',
   },
   afterPause: {
     icon: 'water',
@@ -42,6 +45,7 @@ export function NoEstimateCard(): ReactElement {
   const reason = useAppSelector(selectNoEstimateReason);
   const currentDate = useAppSelector(selectCurrentDate);
   const [isAdding, setIsAdding] = useState(false);
+  const { runThunk, error } = useThunkRunner();
   const isPaused = reason === 'paused';
 
   return (
@@ -53,8 +57,17 @@ export function NoEstimateCard(): ReactElement {
           variant={isPaused ? 'primary' : 'secondary'}
           onPress={() => router.push(`/log/${currentDate}`)}
         />
+        {isPaused && (
+          <Button
+            label="Resume predictions"
+            variant="plain"
+            isCompact
+            onPress={() => runThunk(setPaused(false))}
+          />
+        )}
         {reason === 'overdue' && <PauseButton />}
       </EmptyState>
+      <SaveErrorNotice error={error} />
       {isAdding && (
         <AddPeriodSheet
           initialDate={currentDate}

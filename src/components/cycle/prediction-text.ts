@@ -13,6 +13,7 @@ export function describePrediction(
   { date, range, status, isIrregular, isExpected }: Prediction,
   currentDate: IsoDate,
   { formatDate, formatRange }: DateFormatter,
+  subject: 'Period' | 'Next period' = 'Period',
 ): PredictionText {
   const dayCount = countDaysBetween(currentDate, date);
 
@@ -36,7 +37,7 @@ export function describePrediction(
       countDaysBetween(currentDate, bound),
     );
     return {
-      headline: `Period likely\n${formatRange(range, 'dayMonth')}`,
+      headline: `${subject} likely\n${formatRange(range, 'dayMonth')}`,
       details: [`In ${earliest} to ${latest} days`],
     };
   }
@@ -44,5 +45,8 @@ export function describePrediction(
   const details = [`${isExpected ? 'You expect it' : 'Around'} ${formatDate(date, 'short')}`];
   if (range) details.push(`Likely ${formatRange(range, 'dayMonth')}`);
   const isTomorrow = date === addDays(currentDate, 1);
-  return { headline: isTomorrow ? 'Period tomorrow' : `Period in ${dayCount} days`, details };
+  return {
+    headline: isTomorrow ? `${subject} tomorrow` : `${subject} in\u00A0${dayCount}\u00A0days`,
+    details,
+  };
 }

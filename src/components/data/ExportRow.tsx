@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { RowMessage } from '@/components/ui/RowMessage';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import type { ExportOutcome } from '@/store/export-data';
 import type { AppThunk } from '@/store/types';
-
-import { RowMessage } from './RowMessage';
 
 const WARNINGS = {
   partial: "The file leaves out the part of your data that can't be read.",

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { RowMessage } from '@/components/ui/RowMessage';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
 import { previewImport, type ImportPreview } from '@/store/import-data';
 
 import { ImportSheet } from './ImportSheet';
-import { RowMessage } from './RowMessage';
 
 export function ImportRow(rowProps: { label: string; detail: string }): ReactElement {
   const { runThunk, isPending, error } = useThunkRunner();

@@ -5,6 +5,7 @@ import { InfoCard } from '@/components/ui/InfoCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { PageHeading } from '@/components/ui/PageHeading';
+import { RowMessage } from '@/components/ui/RowMessage';
 import { StackPage } from '@/components/ui/StackPage';
 import { CYCLES_KEY, parseMonthKey, PROFILE_KEY } from '@/db/storage';
 import type { CollectionName } from '@/domain/models';
@@ -19,7 +20,6 @@ import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
 import { ImportRow } from './ImportRow';
 import { QuarantineRow } from './QuarantineRow';
-import { RowMessage } from './RowMessage';
 
 const COLLECTION_LABELS: Record<CollectionName, string> = {
   dayLogs: 'Day logs',

@@ -15,16 +15,23 @@ import type { ScoredDay } from '@/domain/forecast';
 import type { PatternNote } from '@/domain/patterns';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { maxTextScales, space } from '@/theme';
+import { colors, maxTextScales, space } from '@/theme';
 
 interface ForecastDayCardProps {
   day: ScoredDay;
   isToday: boolean;
-  /** The first is always shown, and the others when the card is expanded. */
+  /** True for the first card of its phase in the list. */
+  isFirstOfPhase: boolean;
+  /** The first is shown at once, and the others when the card is expanded. */
   notes?: PatternNote[];
 }
 
-export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardProps): ReactElement {
+export function ForecastDayCard({
+  day,
+  isToday,
+  isFirstOfPhase,
+  notes = [],
+}: ForecastDayCardProps): ReactElement {
   const { date, position, score, isQuietMode } = day;
   const { formatDate } = useDateFormatter();
   const isNarrow = useIsNarrow();
@@ -35,7 +42,9 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
   const confidence = CONFIDENCE_LABELS[score.confidence];
   const energy = `Energy ${score.energy}`;
   const recovery = `Recovery need ${score.recoveryNeed}`;
-  const noteTexts = (isExpanded ? notes : notes.slice(0, 1)).map(describeNote);
+  // A note about the whole phase would repeat on every card of that phase.
+  const leadingNotes = notes.filter((note) => note.kind !== 'metric' || isFirstOfPhase).slice(0, 1);
+  const noteTexts = (isExpanded ? notes : leadingNotes).map(describeNote);
   const label = [
     title,
     `rating ${score.rating}`,
@@ -57,38 +66,37 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}
       >
-        <RatingTile rating={score.rating} />
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="small" color={position.phase}>{`Day ${position.cycleDay}`}</AppText>
-          </View>
-          <View style={!isNarrow && styles.line}>
-            <AppText variant="small" maxFontSizeMultiplier={maxTextScales.heading}>
-              {dimension}
-            </AppText>
-            <AppText variant="small" color="muted">
-              {confidence}
-            </AppText>
-          </View>
-          <View style={!isNarrow && styles.line}>
-            <AppText variant="small" color="muted">
-              {energy}
-            </AppText>
-            <AppText variant="small" color="muted">
-              {recovery}
-            </AppText>
-          </View>
-          {isQuietMode && (
-            <View style={styles.badge}>
-              <Pill text="Quiet Mode" color="calm" icon="moon" />
+        <View style={styles.heading}>
+          <RatingTile rating={score.rating} />
+          <View style={styles.lines}>
+            <View style={styles.line}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              <AppText variant="small" color={position.phase}>{`Day ${position.cycleDay}`}</AppText>
             </View>
-          )}
-          {noteTexts.map((text) => (
-            <PatternNoteLine key={text} text={text} />
-          ))}
+            <View style={styles.line}>
+              <AppText variant="small" maxFontSizeMultiplier={maxTextScales.heading}>
+                {dimension}
+              </AppText>
+              {!isNarrow && (
+                <AppText variant="small" color="muted">
+                  {confidence}
+                </AppText>
+              )}
+            </View>
+          </View>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+        <View style={styles.facts}>
+          {(isNarrow ? [energy, recovery, confidence] : [energy, recovery]).map((fact) => (
+            <AppText key={fact} variant="small" color="muted" style={styles.fact}>
+              {fact}
+            </AppText>
+          ))}
+          {isQuietMode && <Pill text="Quiet Mode" color="calm" icon="moon" />}
+        </View>
+        {noteTexts.map((text) => (
+          <PatternNoteLine key={text} text={text} />
+        ))}
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
@@ -102,7 +110,8 @@ export function ForecastDayCard({ day, isToday, notes = [] }: ForecastDayCardPro
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.gap },
+  summary: { gap: space.inline, padding: space.gap },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   lines: { flex: 1 },
   line: {
     flexDirection: 'row',
@@ -111,6 +120,16 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.inline,
   },
-  badge: { marginTop: 6 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.card,
+    rowGap: 2,
+    paddingTop: space.inline,
+    borderTopWidth: 1,
+    borderTopColor: colors.raised,
+  },
+  fact: { flexShrink: 1 },
   details: { gap: space.gap, paddingHorizontal: space.card, paddingBottom: space.card },
 });

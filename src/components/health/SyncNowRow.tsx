@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '@/components/format-values';
+import { HEALTH_STORE_LABELS } from '@/components/labels';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowMessage } from '@/components/ui/RowMessage';
 import { toLocalDate, toLocalTime } from '@/domain/dates';
 import { READING_KINDS, type ReadingKind } from '@/domain/health-readings';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -18,22 +20,24 @@ const KIND_LABELS: Record<ReadingKind, string> = {
   sleep: 'sleep',
 };
 
-function describeResult({ dayCount, failedKinds, isSaved }: SyncResult): string {
+function describeFailure({ failedKinds, isSaved }: SyncResult, storeName: string): string | null {
   if (!isSaved) return "We couldn't save the readings. Check that your phone's storage isn't full.";
+  if (failedKinds.length === 0) return null;
   if (failedKinds.length === READING_KINDS.length) {
-    return "Your health data didn't answer, so try again. Nothing was removed.";
+    return `${storeName} didn't answer. Nothing was removed, so try again.`;
   }
+  return `We couldn't read ${failedKinds.map((kind) => KIND_LABELS[kind]).join(' or ')}.`;
+}
 
-  const found =
-    dayCount > 0
-      ? `Found readings for ${formatCount(dayCount, 'day')}.`
-      : `No readings in the last ${SYNC_DAYS} days.`;
-  const failedLabels = failedKinds.map((kind) => KIND_LABELS[kind]).join(' or ');
-  return failedLabels ? `${found} We couldn't read ${failedLabels}.` : found;
+function describeReadings({ dayCount, failedKinds, isSaved }: SyncResult): string | null {
+  if (!isSaved || failedKinds.length === READING_KINDS.length) return null;
+  return dayCount > 0
+    ? `Found readings for ${formatCount(dayCount, 'day')}.`
+    : `No readings in the last ${SYNC_DAYS} days.`;
 }
 
 export function SyncNowRow(): ReactElement {
-  const { clock } = useServices();
+  const { clock, healthStore } = useServices();
   const { formatDate, formatTime } = useDateFormatter();
   const currentDate = useAppSelector(selectCurrentDate);
   const { lastSyncAt } = useAppSelector(selectDeviceSettings);
@@ -47,16 +51,20 @@ export function SyncNowRow(): ReactElement {
     return `Last synced ${date === currentDate ? 'today' : formatDate(date, 'dayMonth')} at ${formatTime(time)}.`;
   }
 
-  const detail = [syncResult && describeResult(syncResult), describeLastSync()]
+  const detail = [syncResult && describeReadings(syncResult), describeLastSync()]
     .filter(Boolean)
     .join(' ');
+  const failure = syncResult && describeFailure(syncResult, HEALTH_STORE_LABELS[healthStore.name]);
   return (
-    <ListRow
-      label="Sync now"
-      detail={detail}
-      icon="sync"
-      isBusy={isPending}
-      onPress={() => runThunk(syncHealth())}
-    />
+    <>
+      <ListRow
+        label="Sync now"
+        detail={detail}
+        icon="sync"
+        isBusy={isPending}
+        onPress={() => runThunk(syncHealth())}
+      />
+      {failure && !isPending && <RowMessage tone="error" text={failure} />}
+    </>
   );
 }

@@ -29,7 +29,7 @@ export function PredictionRecordCard(): ReactElement {
     );
   }
 
-  const errorText = `Estimates were typically off by ${formatCount(medianAbsoluteError, 'day')}`;
+  const errorText = `${predictions.length === 1 ? 'The first estimate was' : 'Estimates were typically'} off by ${formatCount(medianAbsoluteError, 'day')}`;
   const rangeText =
     rangeCount === 0
       ? `A likely range needs ${MIN_LIKELY_RANGE_CYCLES} earlier cycles`

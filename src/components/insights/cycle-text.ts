@@ -8,7 +8,7 @@ export function describeUsualLength({
   lengthDays,
   marginDays,
 }: LengthEstimate): string {
-  if (cycleCount === 0) return `Estimated at ${lengthDays} days until a full cycle counts`;
+  if (cycleCount === 0) return `Estimated at ${lengthDays} days until you log a full cycle`;
   if (marginDays === null) return `About ${lengthDays} days so far`;
   return `Usually ${lengthDays} days, give or take ${marginDays}`;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FLOW_LABELS } from '@/components/labels';
 import { Card } from '@/components/ui/Card';
@@ -10,10 +10,13 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { isPeriodFlow } from '@/domain/day-logs';
 import { FLOWS, type Flow } from '@/domain/models';
 import type { PeriodContext } from '@/domain/period-context';
+import { useCardContentWidth } from '@/hooks/use-card-content-width';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { space } from '@/theme';
 
 import type { FieldGroupProps } from './log-day-form';
 
+const MIN_TILE_WIDTH = 49;
 const FLOW_ICON_SIZES: Record<Flow, number> = {
   none: 16,
   spotting: 11,
@@ -32,6 +35,11 @@ export function PeriodCard({ control, context, isStoredStart }: PeriodCardProps)
   const { field: start } = useController({ control, name: 'isPeriodStart' });
   const { field: end } = useController({ control, name: 'isPeriodEnd' });
   const { formatDate } = useDateFormatter();
+  const minTileWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const rowWidth = useCardContentWidth();
+  // Five tiles that do not fit one row wrap after the third, or sooner with large text.
+  const fitsOneRow = rowWidth >= FLOWS.length * (minTileWidth + space.inline);
+  const tileWidth = fitsOneRow ? minTileWidth : Math.max(minTileWidth, rowWidth / 4);
 
   function getAdvice(): string | null {
     if (isStoredStart) {
@@ -63,6 +71,7 @@ export function PeriodCard({ control, context, isStoredStart }: PeriodCardProps)
             key={option}
             role="radio"
             shape="tile"
+            style={{ flexBasis: tileWidth }}
             color={option === 'none' ? 'muted' : 'menstrual'}
             icon={{ name: option === 'none' ? 'remove' : 'water', size: FLOW_ICON_SIZES[option] }}
             text={FLOW_LABELS[option]}

@@ -25,8 +25,9 @@ export function WelcomeStep(): ReactElement {
           role="heading"
           align="center"
           maxFontSizeMultiplier={maxTextScales.heading}
+          style={styles.title}
         >
-          {'Plan your work\naround your cycle'}
+          Plan your work around your cycle
         </AppText>
       </View>
       <InfoCard
@@ -47,5 +48,6 @@ const styles = StyleSheet.create({
     gap: space.inline,
     marginBottom: space.inline,
   },
+  title: { maxWidth: 270 },
   ring: { marginVertical: space.inline },
 });

@@ -44,7 +44,7 @@ export function PatternsSection(): ReactElement {
     <>
       <SectionHeading
         title="Your patterns"
-        subtitle={`From your last ${cycleCount === 1 ? 'cycle' : `${cycleCount} cycles`}, leaving out unusual days`}
+        subtitle={`Averages over ${cycleCount === 1 ? 'one cycle' : `${cycleCount} cycles`}, leaving out unusual days`}
       />
       {establishedMetrics.map((metric) => (
         <MetricPatternCard key={metric} metric={metric} />

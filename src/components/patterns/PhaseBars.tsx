@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   phase: { minWidth: 72 },
   track: { flex: 1, height: 8, borderRadius: radii.pill, backgroundColor: colors.raised },
   bar: { height: '100%', borderRadius: radii.pill },
-  number: { minWidth: 48 },
+  number: { minWidth: 48, paddingLeft: space.tight },
 });

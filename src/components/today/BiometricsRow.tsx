@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HRV_EXPLANATION } from '@/components/labels';
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAppSelector } from '@/hooks/use-store';
@@ -34,12 +35,12 @@ export function BiometricsRow(): ReactElement | null {
       ? "Today's watch data hasn't arrived yet."
       : 'Health sync is off. Turn it on in Settings.';
     return (
-      <View style={styles.phaseOnly}>
+      <Card style={styles.phaseOnly}>
         <Pill text="Phase-only estimate" />
         <AppText variant="small" color="muted">
-          {hasSamples ? missingDataText : 'From your cycle and logs.'}
+          {hasSamples ? missingDataText : 'No watch data is used.'}
         </AppText>
-      </View>
+      </Card>
     );
   }
 
@@ -69,5 +70,11 @@ export function BiometricsRow(): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inline },
-  phaseOnly: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.inline },
+  phaseOnly: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.inline,
+    padding: space.gap,
+  },
 });

@@ -15,6 +15,7 @@ import { countDaysBetween } from '@/domain/dates';
 import { getRingSegments } from '@/domain/timeline';
 import { useCardContentWidth } from '@/hooks/use-card-content-width';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectPrediction, selectToday } from '@/store/selectors';
 import { sizes, space } from '@/theme';
@@ -23,7 +24,7 @@ import { PhaseButton } from './PhaseButton';
 
 const PAUSE_OFFER_DAYS_LATE = 14;
 const MAX_RING_SIZE = 160;
-const RING_SHARE_OF_WIDTH = 0.47;
+const RING_SHARE_OF_WIDTH = 0.48;
 // With large text the facts no longer fit beside the ring, and wrap below it.
 const MIN_FACTS_WIDTH = 110;
 
@@ -32,14 +33,27 @@ export function CycleCard(): ReactElement {
   const prediction = useAppSelector(selectPrediction);
   const formatter = useDateFormatter();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const ringSize = Math.min(MAX_RING_SIZE, useCardContentWidth() * RING_SHARE_OF_WIDTH);
   if (!position || !score || !prediction) return <NoEstimateCard />;
 
-  const { headline, details } = describePrediction(prediction, date, formatter);
+  const subject = position.phase === 'menstrual' ? 'Next period' : 'Period';
+  const { headline, details } = describePrediction(prediction, date, formatter, subject);
   const isLongOverdue =
     prediction.status === 'late' &&
     countDaysBetween(prediction.date, date) >= PAUSE_OFFER_DAYS_LATE;
   const showsConfidence = prediction.confidence === 'low' && prediction.status !== 'late';
+  const predictionText = (
+    <View accessible>
+      <AppText variant="bodyStrong">{headline}</AppText>
+      {(showsConfidence ? [...details, CONFIDENCE_LABELS.low] : details).map((line) => (
+        <AppText key={line} variant="small" color="muted">
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -59,19 +73,13 @@ export function CycleCard(): ReactElement {
               </AppText>
             </View>
           </View>
-          <View accessible>
-            <AppText variant="bodyStrong">{headline}</AppText>
-            {(showsConfidence ? [...details, CONFIDENCE_LABELS.low] : details).map((line) => (
-              <AppText key={line} variant="small" color="muted">
-                {line}
-              </AppText>
-            ))}
-          </View>
+          {!isNarrow && predictionText}
         </View>
       </View>
+      {isNarrow && predictionText}
       <Button
         label="Log today"
-        icon={log ? 'checkmark' : 'add'}
+        icon={log ? 'create-outline' : 'add'}
         onPress={() => router.push(`/log/${date}`)}
       />
       {isLongOverdue && <PauseButton />}

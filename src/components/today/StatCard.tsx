@@ -9,6 +9,11 @@ import { space, type ColorName } from '@/theme';
 
 // Three cards share a row on the narrowest phone, and wrap when the text is larger.
 const MIN_CARD_WIDTH = 86;
+const MIN_REGULAR_TEXT_WIDTH = 375;
+const TEXT_VARIANTS = {
+  regular: { value: 'metric', detail: 'small' },
+  compact: { value: 'section', detail: 'tiny' },
+} as const;
 
 export interface Stat {
   title: string;
@@ -20,7 +25,8 @@ export interface Stat {
 
 export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void }): ReactElement {
   const { title, value, unit, details, detailColor = 'muted' } = stat;
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const variants = width < MIN_REGULAR_TEXT_WIDTH ? TEXT_VARIANTS.compact : TEXT_VARIANTS.regular;
   const spokenValue = value && [value, unit].filter(Boolean).join(' ');
 
   return (
@@ -33,12 +39,12 @@ export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void })
       <AppText variant="overline" color="muted">
         {title}
       </AppText>
-      <AppText variant="metric" color={value ? 'text' : 'muted'} style={styles.value}>
+      <AppText variant={variants.value} color={value ? 'text' : 'muted'} style={styles.value}>
         {value ?? MISSING_VALUE}
         {value && unit && <AppText variant="smallStrong" color="muted">{` ${unit}`}</AppText>}
       </AppText>
       {details.map((line) => (
-        <AppText key={line} variant="small" color={detailColor}>
+        <AppText key={line} variant={variants.detail} color={detailColor}>
           {line}
         </AppText>
       ))}
@@ -53,7 +59,7 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: space.gap,
     paddingLeft: space.gap,
-    paddingRight: space.inline,
+    paddingRight: space.tight,
   },
   value: { marginTop: space.tight, marginBottom: 2 },
 });

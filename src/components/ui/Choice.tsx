@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const TEXT_VARIANTS = { chip: 'smallStrong', tile: 'bodyStrong' } as const;
 
-interface ChoiceProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
+interface ChoiceProps extends Omit<TouchableProps, 'label' | 'children'> {
   text: string;
   /** The spoken label, where `text` is not clear alone. */
   label?: string;
@@ -21,14 +21,22 @@ interface ChoiceProps extends Omit<TouchableProps, 'label' | 'children' | 'style
 
 /** One selectable option. */
 export function Choice(props: ChoiceProps): ReactElement {
-  const { text, label = text, shape = 'chip', color = 'accent', icon, ...touchableProps } = props;
+  const {
+    text,
+    label = text,
+    shape = 'chip',
+    color = 'accent',
+    icon,
+    style,
+    ...touchableProps
+  } = props;
   const foreground = props.isChecked ? color : 'muted';
   const checkedStyle = { ...getTintStyle(color), borderColor: colors[color] };
 
   return (
     <Touchable
       label={label}
-      style={[styles.choice, styles[shape], props.isChecked && checkedStyle]}
+      style={[styles.choice, styles[shape], style, props.isChecked && checkedStyle]}
       {...touchableProps}
     >
       {icon && (

@@ -22,6 +22,8 @@ export function SectionHeading({
   isInCard,
 }: SectionHeadingProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  // The accessory's touch target overhangs the title's line, so it adds no height.
+  const overhang = Math.max(0, (sizes.touchTarget - typeScale.section.lineHeight * fontScale) / 2);
 
   return (
     <View style={[styles.heading, !isInCard && styles.onPage]}>
@@ -35,13 +37,12 @@ export function SectionHeading({
           </AppText>
         )}
       </View>
-      {accessory && <View style={styles.accessory}>{accessory}</View>}
+      {accessory && (
+        <View style={[styles.accessory, { marginVertical: -overhang }]}>{accessory}</View>
+      )}
     </View>
   );
 }
-
-// The accessory's touch target overhangs the title's line, so it adds no height.
-const ACCESSORY_OVERHANG = (sizes.touchTarget - typeScale.section.lineHeight) / 2;
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.gap },
@@ -50,7 +51,6 @@ const styles = StyleSheet.create({
   accessory: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    marginVertical: -ACCESSORY_OVERHANG,
     justifyContent: 'center',
   },
 });

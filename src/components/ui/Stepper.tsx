@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { space } from '@/theme';
+import { maxTextScales, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -40,7 +40,12 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="metric" align="center" style={styles.value}>
+      <AppText
+        variant="metric"
+        maxFontSizeMultiplier={maxTextScales.control}
+        align="center"
+        style={styles.value}
+      >
         {valueText}
       </AppText>
       <RoundButton

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
 import { space } from '@/theme';
+
+import { Notice } from './Notice';
 
 /** A notice under a list row. */
 export function RowMessage(props: ComponentProps<typeof Notice>): ReactElement {
