@@ -133,6 +133,7 @@ const DATE_STYLES = {
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonthYearLong: { day: 'numeric', month: 'long', year: 'numeric' },
   monthShort: { month: 'short' },
   monthYearShort: { month: 'short', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },

@@ -23,7 +23,7 @@ export function LogDayHeading({
   return (
     <PageHeading
       overline={overline}
-      title={formatDate(date, isCurrentYear ? 'dayMonthLong' : 'dayMonthYear')}
+      title={formatDate(date, isCurrentYear ? 'dayMonthLong' : 'dayMonthYearLong')}
       accessory={<CloseButton />}
     />
   );
