@@ -117,6 +117,11 @@ export function listDayBiometrics(
   });
 }
 
+/** The samples collected so far. The day's own counts, because it enters the next day's baseline. */
+export function countBaselineProgress({ hrvMs, hrvBaselineSampleCount }: DayBiometrics): number {
+  return hrvBaselineSampleCount + (hrvMs === null ? 0 : 1);
+}
+
 export function isQuietMode({ hrvZScore }: DayBiometrics): boolean {
   return hrvZScore !== null && hrvZScore < -1;
 }

@@ -190,3 +190,14 @@ export function importPeriods(
   }
   return added.length > 0 ? replaceCycles(history, [...existing, ...added]) : history;
 }
+
+/** The cycles that `importPeriods` would add, ascending. */
+export function listImportedCycles(
+  history: CycleHistory,
+  periods: readonly ImportedPeriod[],
+): Cycle[] {
+  const existingStarts = new Set(history.cycles.map(({ startDate }) => startDate));
+  return importPeriods(history, periods).cycles.filter(
+    ({ startDate }) => !existingStarts.has(startDate),
+  );
+}

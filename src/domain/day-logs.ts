@@ -40,8 +40,17 @@ export function isPeriodFlow(flow: Flow): boolean {
   return flow !== 'none' && flow !== 'spotting';
 }
 
+function isFieldEmpty(fields: DayLogFields, name: keyof DayLogFields): boolean {
+  return dequal(fields[name], EMPTY_DAY_LOG_FIELDS[name]);
+}
+
 export function isDayLogEmpty(fields: DayLogFields): boolean {
-  return DAY_LOG_FIELD_NAMES.every((name) => dequal(fields[name], EMPTY_DAY_LOG_FIELDS[name]));
+  return DAY_LOG_FIELD_NAMES.every((name) => isFieldEmpty(fields, name));
+}
+
+export function omitEmptyFields(fields: DayLogFields): Partial<DayLogFields> {
+  const names = DAY_LOG_FIELD_NAMES.filter((name) => !isFieldEmpty(fields, name));
+  return Object.fromEntries(names.map((name) => [name, fields[name]]));
 }
 
 /** Returns null for a date that has no log or whose log was deleted. */

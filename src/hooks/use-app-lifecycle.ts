@@ -5,6 +5,7 @@ import { launchApp, refreshCurrentDate, resumeApp } from '@/store/lifecycle';
 import { runLogged } from '@/store/run-logged';
 import { receiveWatchMessages } from '@/store/watch';
 
+import { startAlignedTimer } from './aligned-timer';
 import { useServices } from './use-services';
 import { useAppDispatch } from './use-store';
 
@@ -29,18 +30,13 @@ export function useAppLifecycle(): void {
   );
 
   // A check on each minute boundary catches midnight, and also a changed clock or time zone.
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function scheduleCheck(): void {
-      timer = setTimeout(
-        () => {
-          void dispatch(refreshCurrentDate());
-          scheduleCheck();
-        },
-        MS_PER_MINUTE - (clock.getTimeMs() % MS_PER_MINUTE),
-      );
-    }
-    scheduleCheck();
-    return () => clearTimeout(timer);
-  }, [clock, dispatch]);
+  useEffect(
+    () =>
+      startAlignedTimer(
+        MS_PER_MINUTE,
+        () => clock.getTimeMs(),
+        () => void dispatch(refreshCurrentDate()),
+      ),
+    [clock, dispatch],
+  );
 }

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 375;
+export const MIN_REGULAR_WIDTH = 375;
 
 /** True on a small phone, and on any phone whose text size leaves as little room. */
 export function useIsNarrow(): boolean {

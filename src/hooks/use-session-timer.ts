@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { startAlignedTimer } from './aligned-timer';
 import { useServices } from './use-services';
 
 const TICK_MS = 1000;
@@ -26,18 +27,9 @@ export function useSessionTimer(): SessionTimer {
   useEffect(() => {
     if (originMs === null) return undefined;
     const readElapsedMs = (): number => Math.max(0, clock.getTimeMs() - originMs);
-
-    let timer: ReturnType<typeof setTimeout>;
-    function scheduleTick(): void {
-      timer = setTimeout(
-        () => {
-          setElapsedMs(readElapsedMs());
-          scheduleTick();
-        },
-        TICK_MS - (readElapsedMs() % TICK_MS),
-      );
-    }
-    scheduleTick();
+    const stopTimer = startAlignedTimer(TICK_MS, readElapsedMs, () =>
+      setElapsedMs(readElapsedMs()),
+    );
 
     function pauseTimer(): void {
       setElapsedMs(readElapsedMs());
@@ -48,7 +40,7 @@ export function useSessionTimer(): SessionTimer {
       if (appState !== 'active') pauseTimer();
     });
     return () => {
-      clearTimeout(timer);
+      stopTimer();
       removeBlurListener();
       subscription.remove();
     };

@@ -1,4 +1,4 @@
-import { importPeriods, toImportedPeriod, type ImportedPeriod } from '@/domain/cycle-edits';
+import { listImportedCycles, toImportedPeriod, type ImportedPeriod } from '@/domain/cycle-edits';
 import type { DateRange } from '@/domain/dates';
 import { findDayLog } from '@/domain/day-logs';
 import type { CycleHistory, DayLog } from '@/domain/models';
@@ -33,10 +33,7 @@ export function planImport(
   history: CycleHistory,
   dayLogs: MonthlyRecords<DayLog>,
 ): ImportPlan {
-  const existingStarts = new Set(history.cycles.map(({ startDate }) => startDate));
-  const newPeriods = importPeriods(history, file.periods)
-    .cycles.filter(({ startDate }) => !existingStarts.has(startDate))
-    .map(toImportedPeriod);
+  const newPeriods = listImportedCycles(history, file.periods).map(toImportedPeriod);
   const newDays = file.days.filter(({ date }) => findDayLog(dayLogs, date) === null);
 
   return {

@@ -1,5 +1,5 @@
 import { launchApp } from './lifecycle';
-import { runtimeChanged } from './runtime-slice';
+import { healthStatusCleared } from './runtime-slice';
 import type { AppThunk } from './types';
 
 export function deleteAllData(): AppThunk {
@@ -9,7 +9,7 @@ export function deleteAllData(): AppThunk {
     } finally {
       // A launch without a profile also removes the reminder, exported files and the watch's data.
       await dispatch(launchApp());
-      dispatch(runtimeChanged({ healthAccess: null, syncResult: null, offeredPeriodStarts: [] }));
+      dispatch(healthStatusCleared());
     }
   };
 }

@@ -1,7 +1,12 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { CYCLES_KEY } from '@/db/storage';
-import { createImportedPeriod, importPeriods, isSamePeriod } from '@/domain/cycle-edits';
+import {
+  createImportedPeriod,
+  importPeriods,
+  isSamePeriod,
+  listImportedCycles,
+} from '@/domain/cycle-edits';
 import { addDays, type IsoDate } from '@/domain/dates';
 import type { AppServices } from '@/services/app-services';
 
@@ -86,9 +91,9 @@ export function findHistoryOffer(): AppThunk {
     if (!starts || !isOfferOpen()) return;
 
     const history = selectHistory(getState());
-    const offeredPeriodStarts = importPeriods(history, starts.map(createImportedPeriod))
-      .cycles.filter((cycle) => !history.cycles.includes(cycle))
-      .map((cycle) => cycle.startDate);
+    const offeredPeriodStarts = listImportedCycles(history, starts.map(createImportedPeriod)).map(
+      (cycle) => cycle.startDate,
+    );
     dispatch(runtimeChanged({ offeredPeriodStarts }));
     if (offeredPeriodStarts.length === 0) {
       await dispatch(updateDeviceSettings({ isHistoryOfferAnswered: true }));

@@ -4,7 +4,7 @@ import type { HealthAccessResult } from '@/services/health-store';
 
 import { syncHealth } from './health-sync';
 import { runLogged } from './run-logged';
-import { runtimeChanged } from './runtime-slice';
+import { healthStatusCleared, runtimeChanged } from './runtime-slice';
 import {
   selectAreDeviceSettingsLoaded,
   selectCurrentDate,
@@ -59,7 +59,7 @@ export function enableHealthSync(): AppThunk {
 export function disableHealthSync(): AppThunk {
   return async (dispatch) => {
     await dispatch(updateDeviceSettings({ isHealthSyncEnabled: false }));
-    dispatch(runtimeChanged({ healthAccess: null, syncResult: null, offeredPeriodStarts: [] }));
+    dispatch(healthStatusCleared());
     await dispatch(runLogged(applyBackgroundRefresh()));
   };
 }

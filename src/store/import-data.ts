@@ -1,17 +1,9 @@
-import { dequal } from 'dequal';
-
 import type { ProgressListener } from '@/db/journal';
 import { readCollection } from '@/db/read-records';
 import { importPeriods } from '@/domain/cycle-edits';
 import { listMonths } from '@/domain/dates';
-import {
-  createPhoneEdit,
-  DAY_LOG_FIELD_NAMES,
-  EMPTY_DAY_LOG_FIELDS,
-  isDayLogEmpty,
-  mergeDayLog,
-} from '@/domain/day-logs';
-import type { DayLogFields, RecordSnapshot } from '@/domain/models';
+import { createPhoneEdit, isDayLogEmpty, mergeDayLog, omitEmptyFields } from '@/domain/day-logs';
+import type { RecordSnapshot } from '@/domain/models';
 import { partitionByMonth } from '@/domain/monthly-records';
 import {
   createFailure,
@@ -66,14 +58,6 @@ export function previewImport(): AppThunk<ImportPreview | null> {
   };
 }
 
-/** An empty field gets no timestamp, which would reject a watch check-in that is still queued. */
-function omitEmptyFields(fields: DayLogFields): Partial<DayLogFields> {
-  const names = DAY_LOG_FIELD_NAMES.filter(
-    (name) => !dequal(fields[name], EMPTY_DAY_LOG_FIELDS[name]),
-  );
-  return Object.fromEntries(names.map((name) => [name, fields[name]]));
-}
-
 /** Only adds, so an interruption loses nothing and a repeat completes the import. */
 export function mergeImport(
   { periods, days }: ParsedHistoryFile,
@@ -92,6 +76,7 @@ export function mergeImport(
             for (const { date, fields } of Object.values(importedDays)) {
               const log = stored[date];
               if (log && !isDayLogEmpty(log)) continue;
+              // A timestamp on an empty field would reject a watch check-in that is still queued.
               const edit = createPhoneEdit(log, date, omitEmptyFields(fields), clock.getTimeMs());
               logs[date] = mergeDayLog(log, edit);
             }

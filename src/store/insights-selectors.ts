@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { listDayBiometrics } from '@/domain/biometrics';
+import { countBaselineProgress, listDayBiometrics, NO_BIOMETRICS } from '@/domain/biometrics';
 import {
   getCompletedCycle,
   getCycleDay,
@@ -78,8 +78,7 @@ export const selectHasChartSamples = createViewSelector([selectChartBiometrics],
 export const selectHrvChart = createViewSelector([selectChartBiometrics], (days) => ({
   values: days.map((day) => day.hrvMs),
   baseline: days.at(-1)?.hrvBaseline ?? null,
-  // Today's sample counts towards tomorrow's baseline.
-  baselineSampleCount: (days.at(-1)?.hrvBaselineSampleCount ?? 0) + (days.at(-1)?.hrvMs ? 1 : 0),
+  baselineSampleCount: countBaselineProgress(days.at(-1) ?? NO_BIOMETRICS),
 }));
 
 /** Deviations in °C. Every entry is null until calibration completes. */

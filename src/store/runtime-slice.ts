@@ -53,7 +53,12 @@ export const runtimeSlice = createSlice({
     runtimeChanged(state, { payload }: PayloadAction<Partial<RuntimeState>>) {
       Object.assign(state, payload);
     },
+    healthStatusCleared(state) {
+      state.healthAccess = null;
+      state.syncResult = null;
+      state.offeredPeriodStarts = [];
+    },
   },
 });
 
-export const { runtimeChanged } = runtimeSlice.actions;
+export const { runtimeChanged, healthStatusCleared } = runtimeSlice.actions;

@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { TextButton } from '@/components/ui/TextButton';
-import { Touchable } from '@/components/ui/Touchable';
 import { isBreathingAction, PHASE_SEEDS, type DailyAction } from '@/domain/actions';
 import type { Phase } from '@/domain/models';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
@@ -16,7 +15,7 @@ import { setActionStatus } from '@/store/actions';
 import { colors, radii, space } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './action-categories';
-import { DoneMark } from './DoneMark';
+import { DoneCheckbox } from './DoneCheckbox';
 
 function SeedNote({ phase }: { phase: Phase }): ReactElement {
   return (
@@ -32,14 +31,9 @@ function SeedNote({ phase }: { phase: Phase }): ReactElement {
   );
 }
 
-export function ActionCard({
-  action: { template, status },
-  phase,
-}: {
-  action: DailyAction;
-  phase: Phase;
-}): ReactElement {
+export function ActionCard({ action, phase }: { action: DailyAction; phase: Phase }): ReactElement {
   const { runThunk, error } = useThunkRunner();
+  const { template, status } = action;
   const isDone = status === 'done';
 
   return (
@@ -55,16 +49,9 @@ export function ActionCard({
         />
       )}
       <View style={styles.controls}>
-        <Touchable
-          role="checkbox"
-          label={`Done: ${template.title}`}
-          isChecked={isDone}
-          onPress={() => runThunk(setActionStatus(template.id, isDone ? null : 'done'))}
-          style={styles.checkbox}
-        >
-          <DoneMark isDone={isDone} />
+        <DoneCheckbox action={action} runThunk={runThunk} style={styles.checkbox}>
           <AppText variant="bodyStrong">{isDone ? 'Done' : 'Mark done'}</AppText>
-        </Touchable>
+        </DoneCheckbox>
         {!isDone && (
           <TextButton
             title="Dismiss"

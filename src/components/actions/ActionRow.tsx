@@ -9,17 +9,16 @@ import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { Touchable } from '@/components/ui/Touchable';
 import { isBreathingAction, type DailyAction } from '@/domain/actions';
 import { useThunkRunner } from '@/hooks/use-thunk-runner';
-import { setActionStatus } from '@/store/actions';
 import { space } from '@/theme';
 
 import { CATEGORY_APPEARANCES } from './action-categories';
-import { DoneMark } from './DoneMark';
+import { DoneCheckbox } from './DoneCheckbox';
 
 /** The short form of an action, for Today. */
-export function ActionRow({ action: { template, status } }: { action: DailyAction }): ReactElement {
+export function ActionRow({ action }: { action: DailyAction }): ReactElement {
   const { runThunk, error } = useThunkRunner();
+  const { template } = action;
   const category = CATEGORY_APPEARANCES[template.category];
-  const isDone = status === 'done';
 
   return (
     <>
@@ -37,15 +36,7 @@ export function ActionRow({ action: { template, status } }: { action: DailyActio
             <AppText variant="bodyStrong">{template.title}</AppText>
           </View>
         </Touchable>
-        <Touchable
-          role="checkbox"
-          label={`Done: ${template.title}`}
-          isChecked={isDone}
-          onPress={() => runThunk(setActionStatus(template.id, isDone ? null : 'done'))}
-          style={styles.checkbox}
-        >
-          <DoneMark isDone={isDone} />
-        </Touchable>
+        <DoneCheckbox action={action} runThunk={runThunk} style={styles.checkbox} />
       </Card>
       <SaveErrorNotice error={error} />
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,7 +8,6 @@ import { space } from '@/theme';
 interface HelpSheetProps {
   title: string;
   steps: string[];
-  footer?: ReactNode;
   onClose: () => void;
 }
 

@@ -5,11 +5,11 @@ import { MISSING_VALUE } from '@/components/format-values';
 import { AppText } from '@/components/ui/AppText';
 import { cardStyles } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
+import { MIN_REGULAR_WIDTH } from '@/hooks/use-is-narrow';
 import { space, type ColorName } from '@/theme';
 
 // Three cards share a row on the narrowest phone, and wrap when the text is larger.
 const MIN_CARD_WIDTH = 86;
-const MIN_REGULAR_TEXT_WIDTH = 375;
 const TEXT_VARIANTS = {
   regular: { value: 'metric', detail: 'small' },
   compact: { value: 'section', detail: 'tiny' },
@@ -26,7 +26,7 @@ export interface Stat {
 export function StatCard({ stat, onPress }: { stat: Stat; onPress: () => void }): ReactElement {
   const { title, value, unit, details, detailColor = 'muted' } = stat;
   const { width, fontScale } = useWindowDimensions();
-  const variants = width < MIN_REGULAR_TEXT_WIDTH ? TEXT_VARIANTS.compact : TEXT_VARIANTS.regular;
+  const variants = width < MIN_REGULAR_WIDTH ? TEXT_VARIANTS.compact : TEXT_VARIANTS.regular;
   const spokenValue = value && [value, unit].filter(Boolean).join(' ');
 
   return (

@@ -1,5 +1,6 @@
 import { formatDeviation, formatDuration, TEMPERATURE_SYMBOLS } from '@/components/format-values';
 import {
+  countBaselineProgress,
   MIN_BASELINE_SAMPLES,
   type DayBiometrics,
   type TemperatureUnit,
@@ -10,15 +11,15 @@ import type { Stat } from './StatCard';
 
 const NO_READING = 'No reading';
 
-export function describeHrv({ hrvMs, hrvBaseline, hrvBaselineSampleCount }: DayBiometrics): Stat {
+export function describeHrv(biometrics: DayBiometrics): Stat {
+  const { hrvMs, hrvBaseline } = biometrics;
   if (hrvMs === null) return { title: 'HRV', value: null, details: [NO_READING] };
 
   const stat = { title: 'HRV', value: String(Math.round(hrvMs)), unit: 'ms' };
   if (!hrvBaseline) {
-    // Today's sample counts towards tomorrow's baseline.
     return {
       ...stat,
-      details: ['Baseline', `${hrvBaselineSampleCount + 1} of ${MIN_BASELINE_SAMPLES} days`],
+      details: ['Baseline', `${countBaselineProgress(biometrics)} of ${MIN_BASELINE_SAMPLES} days`],
     };
   }
   const difference = Math.round(hrvMs) - Math.round(hrvBaseline.mean);
